@@ -1,0 +1,74 @@
+import { DarkTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+
+import { useLook } from "@/components/base/theme";
+import { useStores } from "@/stores/hooks";
+
+import helpRoutes from "./routes/help";
+import importRoutes from "./routes/imports";
+import liveRoutes from "./routes/live";
+import pairingRoutes from "./routes/pairing";
+import recordRoutes from "./routes/record";
+import reviewRoutes from "./routes/review";
+import teamRoutes from "./routes/teams";
+import Tabs from "./Tabs";
+
+const Stack = createNativeStackNavigator();
+
+const SCREENS = {
+    Tabs,
+    ...teamRoutes,
+    ...importRoutes,
+    ...liveRoutes,
+    ...recordRoutes,
+    ...pairingRoutes,
+    ...reviewRoutes,
+    ...helpRoutes,
+};
+
+// A swipe that starts on the roster must not leave the game.
+const OPTIONS = { Live: { gestureEnabled: false } };
+
+function firstRoutes(stores) {
+    const { game } = stores.game.getState();
+    if (game?.state === "live") {
+        return [{ name: "Tabs" }, { name: "Live", params: { gameId: game.id } }];
+    }
+    return [{ name: stores.settings.getState().tourSeen ? "Tabs" : "Tour" }];
+}
+
+export default function Navigator() {
+    const stores = useStores();
+    const { scheme, colors } = useLook();
+    const [initialState] = useState(() => ({ routes: firstRoutes(stores) }));
+    const theme = {
+        ...DarkTheme,
+        dark: scheme === "night",
+        colors: {
+            ...DarkTheme.colors,
+            background: colors.background,
+            card: colors.surface,
+            border: colors.outlineVariant,
+        },
+    };
+
+    return (
+        <NavigationContainer
+            theme={theme}
+            initialState={initialState}
+            documentTitle={{ enabled: false }}
+        >
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                {Object.entries(SCREENS).map(([name, component]) => (
+                    <Stack.Screen
+                        key={name}
+                        name={name}
+                        component={component}
+                        options={OPTIONS[name]}
+                    />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

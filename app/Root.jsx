@@ -1,0 +1,66 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { loadAsync } from "expo-font";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { PaperProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import fontFiles from "@/assets/fonts/fontFiles";
+import layout from "@/assets/styles/layout";
+import { explain } from "@/components/base/explain";
+import LookProvider from "@/components/base/LookProvider";
+import { StoresContext } from "@/stores/hooks";
+import { openStores } from "@/stores/openStores";
+import thisDevice from "@/stores/thisDevice";
+
+import Halted from "./Halted";
+import Shell from "./Shell";
+
+async function launch() {
+    // Counting matters more than typefaces: if they fail to load, the system's are used.
+    const [opened] = await Promise.allSettled([
+        openStores(thisDevice),
+        loadAsync({ ...fontFiles, ...MaterialCommunityIcons.font }),
+    ]);
+    return { stores: opened.value, error: opened.reason };
+}
+
+export default function Root() {
+    const [attempt, setAttempt] = useState(0);
+    const [{ stores, error }, setLaunched] = useState({});
+
+    useEffect(() => {
+        const launching = launch();
+        launching.then(setLaunched);
+        return () => void launching.then((launched) => launched.stores?.close());
+    }, [attempt]);
+
+    function tryAgain() {
+        setLaunched({});
+        setAttempt(attempt + 1);
+    }
+
+    return (
+        <GestureHandlerRootView style={layout.fill}>
+            <SafeAreaProvider>
+                <PaperProvider>
+                    {stores && (
+                        <StoresContext value={stores}>
+                            <Shell />
+                        </StoresContext>
+                    )}
+                    {error && (
+                        <LookProvider scheme="night">
+                            <Halted
+                                title="Your games can't be opened"
+                                message={explain(error, "They are left untouched on this device")}
+                                actionLabel="Try again"
+                                onAction={tryAgain}
+                            />
+                        </LookProvider>
+                    )}
+                </PaperProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

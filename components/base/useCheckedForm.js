@@ -1,0 +1,36 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
+import { useForm } from "react-hook-form";
+
+import { explain } from "./explain";
+
+/**
+ * A react-hook-form form checked by a schema from `rules/`. `submit` hands `save` the cleaned
+ * values, once however fast it is pressed. If `save` rejects, what was typed stays, and the message
+ * goes beside the field that it names, or else into `problem`.
+ */
+export default function useCheckedForm({ schema, values, save }) {
+    "use no memo"; // react-hook-form's state is a mutable proxy.
+    const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
+    const saving = useRef(false);
+
+    async function saveOrExplain(checked) {
+        try {
+            await save(checked);
+        } catch (error) {
+            const name = error.field in values ? error.field : "root";
+            form.setError(name, { message: explain(error) }, { shouldFocus: true });
+        }
+    }
+
+    async function submit() {
+        if (saving.current) return;
+        saving.current = true;
+        await form.handleSubmit(saveOrExplain)();
+        saving.current = false;
+    }
+
+    const { errors, isDirty } = form.formState;
+    const { control, setValue } = form;
+    return { control, setValue, submit, isDirty, problem: errors.root?.message };
+}

@@ -1,0 +1,83 @@
+import { useEffect } from "react";
+import {
+    KeyboardAvoidingView,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GAP, MARGIN } from "@/assets/styles/measures";
+import Label from "@/components/base/Label";
+import { schemeStyles } from "@/components/base/theme";
+import { announce } from "@/device/announce";
+import { onBackButton } from "@/device/backButton";
+
+const WIDTH = 560;
+
+/**
+ * A dialog at the foot of the screen, under the thumb. Its content scrolls; its `actions` stay above
+ * the keyboard. While it `holdsTyping`, a stray tap outside does not close it.
+ */
+export default function Sheet({ title, actions, holdsTyping, onClose, children }) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const { width } = useWindowDimensions();
+    useEffect(() => onBackButton(onClose), [onClose]);
+    useEffect(() => announce(title), [title]);
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+            <Pressable
+                aria-hidden
+                tabIndex={-1}
+                onPress={holdsTyping ? undefined : onClose}
+                style={[styles.outside, { minHeight: insets.top + GAP }]}
+            />
+            <View
+                role="dialog"
+                aria-modal
+                aria-label={title}
+                onAccessibilityEscape={onClose}
+                style={[
+                    styles.sheet,
+                    { width: Math.min(width, WIDTH), paddingBottom: insets.bottom + 12 },
+                ]}
+            >
+                <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
+                    <Label kind="lead" role="heading" aria-level={1} maxScale={1.5}>
+                        {title}
+                    </Label>
+                    {children}
+                </ScrollView>
+                {actions ? <View style={styles.actions}>{actions}</View> : null}
+            </View>
+        </KeyboardAvoidingView>
+    );
+}
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        scrim: { flex: 1, backgroundColor: colors.scrim },
+        outside: { flexGrow: 1 },
+        sheet: {
+            flexShrink: 1,
+            alignSelf: "center",
+            overflow: "hidden",
+            borderTopLeftRadius: 24,
+            borderTopRightRadius: 24,
+            borderWidth: 1,
+            borderBottomWidth: 0,
+            borderColor: colors.outline,
+            backgroundColor: colors.surface,
+        },
+        content: { gap: 12, padding: MARGIN, paddingBottom: GAP },
+        actions: { flexDirection: "row", gap: GAP, paddingHorizontal: MARGIN, paddingTop: GAP },
+    }),
+);

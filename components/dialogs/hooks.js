@@ -1,0 +1,28 @@
+import { createContext, use } from "react";
+
+import { explain } from "@/components/base/explain";
+
+export const DialogContext = createContext(null);
+export const NoticeContext = createContext(null);
+
+/**
+ * - `openSheet(Component, props)` shows a component that renders a Sheet, and gives it `onClose`.
+ * - `confirm({ title, message, confirmLabel, cancelLabel, danger })` resolves to the answer.
+ */
+export const useDialogs = () => use(DialogContext);
+
+/** `notify(message)` shows a passing line at the top of the screen. */
+export const useNotify = () => use(NoticeContext);
+
+/** `attempt(promise)` tells the user if an action fails, and resolves to whether it did not. */
+export function useAttempt() {
+    const notify = useNotify();
+    return (action, failure) =>
+        action.then(
+            () => true,
+            (error) => {
+                notify(explain(error, failure));
+                return false;
+            },
+        );
+}

@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+
+import { useDialogs } from "./hooks";
+
+/**
+ * Asks before Back throws away a screen's unsaved typing. Returns `allowLeaving`, to call just
+ * before navigating away after a save.
+ */
+export default function useLeaveGuard(hasUnsavedTyping) {
+    const navigation = useNavigation();
+    const { confirm } = useDialogs();
+    const allowed = useRef(false);
+
+    usePreventRemove(hasUnsavedTyping, async ({ data }) => {
+        const question = {
+            title: "Discard what you entered?",
+            confirmLabel: "Discard",
+            cancelLabel: "Keep editing",
+            danger: true,
+        };
+        if (allowed.current || (await confirm(question))) navigation.dispatch(data.action);
+    });
+
+    return function allowLeaving() {
+        allowed.current = true;
+    };
+}

@@ -1,0 +1,5 @@
+export function onBackButton(listener) {
+    const onKey = ({ key }) => key === "Escape" && listener();
+    document.addEventListener("keyup", onKey);
+    return () => document.removeEventListener("keyup", onKey);
+}

@@ -1,0 +1,2 @@
+/** Sockets and discovery, as the pairing store takes them. */
+export default {};

@@ -1,0 +1,50 @@
+const { existsSync, readdirSync, statSync, utimesSync } = require("node:fs");
+const path = require("node:path");
+
+const { expo, ROOT } = require("./expo");
+const { copyOcrFiles } = require("./ocrFiles");
+const { PREVIEW_ENV } = require("./preview/suggestionBox");
+
+const WEB_FOLDER = path.join(ROOT, "dist", "web");
+const WEB_PAGE = path.join(WEB_FOLDER, "index.html");
+const NOT_SOURCE = /^(\..*|node_modules|dist|docs|e2e|server|test-results|testing|ios|android)$/;
+
+const exportTo = (platform, flags = [], env = {}) =>
+    expo(["export", "--platform", platform, "--output-dir", `dist/${platform}`, ...flags], { env });
+
+function buildWeb() {
+    const startedAt = new Date();
+    exportTo("web", [], PREVIEW_ENV);
+    copyOcrFiles(WEB_FOLDER);
+    // An edit made during the export must still count as newer.
+    utimesSync(WEB_PAGE, startedAt, startedAt);
+}
+
+// Hermes's compiler has no build for Linux on Arm.
+const NO_HERMES_COMPILER = process.platform === "linux" && process.arch !== "x64";
+
+const buildPhone = (platform) => exportTo(platform, NO_HERMES_COMPILER ? ["--no-bytecode"] : []);
+
+function lastEdited(folder) {
+    const times = readdirSync(folder, { withFileTypes: true })
+        .filter(({ name }) => !NOT_SOURCE.test(name))
+        .map((entry) => {
+            const file = path.join(folder, entry.name);
+            return entry.isDirectory() ? lastEdited(file) : statSync(file).mtimeMs;
+        });
+    return Math.max(0, ...times);
+}
+
+function buildWebIfStale() {
+    if (!existsSync(WEB_PAGE) || statSync(WEB_PAGE).mtimeMs < lastEdited(ROOT)) buildWeb();
+}
+
+if (require.main === module) {
+    const asked = process.argv.slice(2);
+    for (const platform of asked.length > 0 ? asked : ["web", "ios", "android"]) {
+        if (platform === "web") buildWeb();
+        else buildPhone(platform);
+    }
+}
+
+module.exports = { buildWebIfStale, WEB_FOLDER };

@@ -1,0 +1,117 @@
+import { createStore } from "zustand/vanilla";
+
+import { checkInput, lineupInput, playerInput, teamInput } from "@/rules/inputs";
+import { requireFreeJersey, requireRoomFor } from "@/rules/players";
+import Refusal from "@/rules/Refusal";
+import { listGames, listLiveGames } from "@/storage/loadGames";
+import { deleteUnstartedGames } from "@/storage/saveGames";
+import * as stored from "@/storage/teams";
+
+/** Teams and live games; and by team id, once loaded, `squads` (players, lineups) and `games`. */
+export function createTeamsStore({ database, now, newId }) {
+    return createStore((set, get) => {
+        async function load() {
+            set({
+                teams: await stored.listTeams(database),
+                liveGames: await listLiveGames(database),
+            });
+        }
+
+        async function loadSquad(teamId) {
+            const squad = await stored.loadSquad(database, teamId);
+            set({ squads: { ...get().squads, [teamId]: squad } });
+            return squad;
+        }
+
+        async function loadGames(teamId) {
+            const games = await listGames(database, teamId);
+            set({ games: { ...get().games, [teamId]: games } });
+            return games;
+        }
+
+        async function changeSquad(teamId, statementsFor) {
+            await database.commit(statementsFor(await stored.loadSquad(database, teamId)));
+            await Promise.all([loadSquad(teamId), load()]);
+        }
+
+        return {
+            teams: [],
+            liveGames: [],
+            squads: {},
+            games: {},
+            load,
+            loadSquad,
+            loadGames,
+
+            /** Creates a team when `teamId` is null. Resolves to the team's id. */
+            async saveTeam(teamId, input) {
+                const team = checkInput(teamInput, input);
+                const id = teamId ?? newId();
+                await database.commit([
+                    teamId ? stored.updateTeam(id, team) : stored.insertTeam(id, team, now()),
+                ]);
+                await load();
+                return id;
+            },
+
+            async deleteTeam(teamId) {
+                if ((await loadGames(teamId)).length > 0) {
+                    throw new Refusal("This team has game records, so it stays.");
+                }
+                await database.commit([deleteUnstartedGames(), stored.deleteTeam(teamId)]);
+                await load();
+            },
+
+            addPlayers: (teamId, inputs) =>
+                changeSquad(teamId, ({ players }) => {
+                    requireRoomFor(players.length + inputs.length);
+                    const added = inputs.map((input) => ({
+                        ...checkInput(playerInput, input),
+                        id: newId(),
+                    }));
+                    added.forEach((player) => requireFreeJersey([...players, ...added], player));
+                    return added.map((player) => stored.insertPlayer(teamId, player));
+                }),
+
+            editPlayer: (teamId, playerId, input) =>
+                changeSquad(teamId, ({ players }) => {
+                    const player = checkInput(playerInput, input);
+                    requireFreeJersey(players, { ...player, id: playerId });
+                    return [stored.updatePlayer(playerId, player)];
+                }),
+
+            /** Deletes a player, or archives one who has game records. */
+            removePlayer: (teamId, playerId) =>
+                changeSquad(teamId, ({ players, lineups }) => [
+                    players.find(({ id }) => id === playerId)?.hasRecords
+                        ? stored.archivePlayer(playerId)
+                        : stored.deletePlayer(playerId),
+                    ...lineups.map(({ id, name, playerIds }) =>
+                        stored.updateLineup(id, {
+                            name,
+                            playerIds: playerIds.filter((other) => other !== playerId),
+                        }),
+                    ),
+                ]),
+
+            /** Creates a lineup when `lineupId` is null. */
+            saveLineup: (teamId, lineupId, input) =>
+                changeSquad(teamId, ({ lineups }) => {
+                    const lineup = checkInput(lineupInput, input);
+                    if (lineups.some(({ id, name }) => name === lineup.name && id !== lineupId)) {
+                        throw new Refusal(`There is already a lineup named ${lineup.name}.`, {
+                            field: "name",
+                        });
+                    }
+                    return [
+                        lineupId
+                            ? stored.updateLineup(lineupId, lineup)
+                            : stored.insertLineup(teamId, newId(), lineup),
+                    ];
+                }),
+
+            deleteLineup: (teamId, lineupId) =>
+                changeSquad(teamId, () => [stored.deleteLineup(lineupId)]),
+        };
+    });
+}

@@ -1,0 +1,2 @@
+/** The billing and suggestion-box services that this build uses. */
+export default {};

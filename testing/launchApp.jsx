@@ -1,0 +1,30 @@
+import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import Root from "@/app/Root";
+
+import { wipePhone } from "./nativeSqlite";
+import { openTestApp } from "./testApp";
+
+/**
+ * Launches the real app on a new phone, past the tour. `prepare(app)` first fills the phone's
+ * database through the stores; its result comes back as `prepared`.
+ */
+export async function launchApp(prepare = () => {}, { tourSeen = true } = {}) {
+    const file = wipePhone();
+    const app = await openTestApp({ file });
+    if (tourSeen) await app.settings.getState().finishTour();
+    const prepared = await prepare(app);
+    await app.close();
+
+    render(<Root />);
+    await screen.findAllByRole("button");
+    return { prepared, file, user: userEvent.setup() };
+}
+
+/** Waits for the button with this accessible name to be there and enabled, then presses it. */
+export async function pressButton(name) {
+    const button = await screen.findByRole("button", { name, disabled: false });
+    await userEvent.setup().press(button);
+}
+
+export const sheetClosed = () => waitFor(() => expect(screen.queryByTestId("sheet")).toBeNull());

@@ -1,0 +1,2 @@
+/** A local network with nobody on it. */
+export const emptyNetwork = () => ({});

@@ -1,0 +1,2 @@
+/** Stand-ins for the billing and suggestion-box services. */
+export const testServices = () => ({});

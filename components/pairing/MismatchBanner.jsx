@@ -1,0 +1,83 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import { RADIUS, TARGET } from "@/assets/styles/measures";
+import Icon from "@/components/base/Icon";
+import Label from "@/components/base/Label";
+import Tappable from "@/components/base/Tappable";
+import { schemeStyles } from "@/components/base/theme";
+import { announce } from "@/device/announce";
+import { useComparison } from "@/stores/hooks";
+
+// Any narrower, and the word "Review" would push the play's number out of sight.
+const ROOM_FOR_BUTTON = 340;
+
+/** The first open difference, in one row that opens Review. */
+export default function MismatchBanner({ gameId, style }) {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const banner = useComparison((state) => state.banner);
+    const [roomy, setRoomy] = useState(true);
+
+    const words = banner && `${banner.title}. ${banner.detail}`;
+    useEffect(() => {
+        if (words) announce(words);
+    }, [words]);
+
+    if (!banner) return null;
+    const line = { tone: "onErrorContainer", numberOfLines: 1, maxScale: roomy ? 1.1 : 1 };
+    return (
+        <Tappable
+            testID="mismatch-banner"
+            aria-label={`${words}. Review`}
+            onPress={() => navigation.navigate("Review", { gameId })}
+            onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOM_FOR_BUTTON)}
+            style={[styles.banner, !roomy && styles.tight, style]}
+        >
+            <Icon name="alert-octagon" size={roomy ? 22 : 16} tone="onErrorContainer" />
+            <View style={layout.fill}>
+                <Label kind="strong" size={roomy ? 15 : 13} {...line}>
+                    {banner.title}
+                </Label>
+                <Label size={roomy ? 14 : 13} {...line}>
+                    {banner.detail}
+                </Label>
+            </View>
+            {roomy && (
+                <View style={styles.review}>
+                    <Label kind="strong" size={15} tone="errorContainer" maxScale={1}>
+                        Review
+                    </Label>
+                </View>
+            )}
+        </Tappable>
+    );
+}
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        banner: {
+            flex: 1,
+            flexDirection: "row",
+            alignItems: "center",
+            gap: 8,
+            maxHeight: TARGET,
+            paddingLeft: 10,
+            paddingRight: 3,
+            borderRadius: RADIUS,
+            borderWidth: 1,
+            borderColor: colors.error,
+            backgroundColor: colors.errorContainer,
+        },
+        tight: { gap: 4, paddingLeft: 5 },
+        review: {
+            justifyContent: "center",
+            height: TARGET - 8,
+            paddingHorizontal: 10,
+            borderRadius: RADIUS - 3,
+            backgroundColor: colors.onErrorContainer,
+        },
+    }),
+);

@@ -5,7 +5,8 @@ import { deleteRows, insertRow, updateRow } from "./statements";
 export const listTeams = (database) =>
     database.all(
         `SELECT id, name, min_plays AS minPlays, players_per_side AS playersPerSide, season,
-            (SELECT count(*) FROM players WHERE team_id = teams.id AND NOT archived) AS playerCount
+            (SELECT count(*) FROM players WHERE team_id = teams.id AND NOT archived) AS playerCount,
+            (SELECT count(*) FROM games WHERE team_id = teams.id AND state != 'setup') AS gameCount
         FROM teams ORDER BY created_at, rowid`,
     );
 

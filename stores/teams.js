@@ -41,7 +41,9 @@ export function createTeamsStore({ database, now, newId }) {
             games: {},
             load,
             loadSquad,
-            loadGames,
+
+            /** Reads all that a team's screens show, since a game may have changed any of it. */
+            open: (teamId) => Promise.all([loadGames(teamId), loadSquad(teamId), load()]),
 
             /** Creates a team when `teamId` is null. Resolves to the team's id. */
             async saveTeam(teamId, input) {

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import { PANEL_RADIUS } from "@/assets/styles/measures";
+import Icon from "@/components/base/Icon";
+import Label from "@/components/base/Label";
+import Tappable from "@/components/base/Tappable";
+import { schemeStyles } from "@/components/base/theme";
+import { dateName } from "@/rules/wording";
+
+/** The way back into a game that is still being counted. */
+export default function LiveGameRow({ game: { id, teamName, opponent, date } }) {
+    const styles = useStyles();
+    const navigation = useNavigation();
+    const title = `${teamName} vs ${opponent}`;
+    return (
+        <Tappable
+            aria-label={`Resume ${title}, ${dateName(date)}`}
+            onPress={() => navigation.navigate("Live", { gameId: id })}
+            style={[layout.row, styles.row]}
+        >
+            <View style={layout.fill}>
+                <Label kind="section" size={15} tone="onPrimaryContainer">
+                    Live · {dateName(date)}
+                </Label>
+                <Label kind="title" size={24} maxScale={1.5} tone="onPrimaryContainer">
+                    {title}
+                </Label>
+            </View>
+            <View style={layout.centred}>
+                <Icon name="play-circle" size={34} tone="lampGreen" />
+                <Label kind="strong" size={14} maxScale={1.3} tone="onPrimaryContainer">
+                    Resume
+                </Label>
+            </View>
+        </Tappable>
+    );
+}
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        row: {
+            paddingHorizontal: 12,
+            paddingVertical: 10,
+            borderRadius: PANEL_RADIUS,
+            borderWidth: 2,
+            borderColor: colors.onFieldOutline,
+            backgroundColor: colors.primaryContainer,
+        },
+    }),
+);

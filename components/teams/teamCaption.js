@@ -1,0 +1,2 @@
+export const teamCaption = ({ season, playersPerSide }) =>
+    [season, `${playersPerSide} a side`].filter(Boolean).join(" · ");

@@ -1,1 +1,3 @@
-export default {};
+import Tour from "../tour";
+
+export default { Tour };

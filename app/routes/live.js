@@ -1,1 +1,4 @@
-export default {};
+import GamePlayers from "../gamePlayers";
+import Live from "../live";
+
+export default { Live, GamePlayers };

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GAP, MARGIN } from "@/assets/styles/measures";
 import Label from "@/components/base/Label";
 import { schemeStyles } from "@/components/base/theme";
-import { announce } from "@/device/announce";
+import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { onBackButton } from "@/device/backButton";
 
 const WIDTH = 560;
@@ -26,7 +26,7 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
     useEffect(() => onBackButton(onClose), [onClose]);
-    useEffect(() => announce(title), [title]);
+    useAnnouncement(title);
 
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

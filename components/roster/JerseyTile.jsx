@@ -1,7 +1,7 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
-import Icon from "@/components/base/Icon";
+import CornerCheck from "@/components/base/CornerCheck";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
@@ -52,11 +52,7 @@ export default function JerseyTile({ player, checked, width, height, children, .
             >
                 {player.firstName}
             </Label>
-            {checked && (
-                <View style={[styles.check, { width: sizes.mark, height: sizes.mark }]}>
-                    <Icon name="check-bold" size={sizes.mark - 4} tone="onGo" />
-                </View>
-            )}
+            {checked && <CornerCheck size={sizes.mark} />}
             {children}
         </Tappable>
     );
@@ -81,15 +77,5 @@ const useStyles = schemeStyles((colors) =>
         },
         number: { marginTop: 3, marginBottom: -3 },
         name: { maxWidth: "100%", paddingHorizontal: 2 },
-        check: {
-            position: "absolute",
-            top: -1,
-            left: -1,
-            alignItems: "center",
-            justifyContent: "center",
-            borderTopLeftRadius: RADIUS - 3,
-            borderBottomRightRadius: 8,
-            backgroundColor: colors.lampGreen,
-        },
     }),
 );

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import FieldGrid from "@/components/live/FieldGrid";
+import LiveHeader from "@/components/live/LiveHeader";
+import NeedsPanel from "@/components/live/NeedsPanel";
+import PackageBar from "@/components/live/PackageBar";
+import Scoreboard from "@/components/live/Scoreboard";
+import SnapButton from "@/components/live/SnapButton";
+import StatusRow from "@/components/live/StatusRow";
+import UndoButton from "@/components/live/UndoButton";
+import { SIDES } from "@/rules/game/setup";
+
+/** A tablet on its side. With both rosters in view, the tabs choose whose figures the column shows. */
+export default function WithColumn({ gameId, side, tabs, shape }) {
+    const { gap, boardHeight, snapHeight, columnWidth, fitsBothRosters } = shape;
+    const sides = tabs && fitsBothRosters ? SIDES : [side];
+    return (
+        <View style={styles.halves}>
+            <View style={[layout.fill, { gap }]}>
+                <LiveHeader gameId={gameId} />
+                <StatusRow gameId={gameId} side={side} />
+                {tabs}
+                <View style={styles.halves}>
+                    {sides.map((each) => (
+                        <FieldGrid key={each} side={each} gap={gap} />
+                    ))}
+                </View>
+            </View>
+            <View style={[styles.column, { gap, width: columnWidth }]}>
+                <Scoreboard side={side} height={boardHeight} />
+                <NeedsPanel side={side} />
+                <PackageBar side={side} sides={sides} gap={gap} />
+                <UndoButton />
+                <SnapButton height={snapHeight} style={{ height: snapHeight }} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    halves: { flex: 1, flexDirection: "row", gap: 20 },
+    column: { paddingTop: 4 },
+});

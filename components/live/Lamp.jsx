@@ -1,0 +1,88 @@
+import { useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+    useAnimatedStyle,
+    useReducedMotion,
+    useSharedValue,
+    withSequence,
+    withTiming,
+} from "react-native-reanimated";
+
+import layout from "@/assets/styles/layout";
+import Icon from "@/components/base/Icon";
+import Label from "@/components/base/Label";
+import { schemeStyles } from "@/components/base/theme";
+
+// A digit of the segment font is this much of its size wide.
+const DIGIT_WIDTH = 0.82;
+
+function usePulseOnChange(value) {
+    const scale = useSharedValue(1);
+    const shown = useRef(value);
+    const reducedMotion = useReducedMotion();
+    useEffect(() => {
+        if (shown.current === value || reducedMotion) return;
+        shown.current = value;
+        scale.set(
+            withSequence(withTiming(1.14, { duration: 70 }), withTiming(1, { duration: 160 })),
+        );
+    }, [value, reducedMotion, scale]);
+    return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+}
+
+/** One value of the scoreboard: lit digits over unlit segments, with its icon and name. */
+export default function Lamp({ value, name, spoken, icon, tone, width, height, testID }) {
+    const styles = useStyles();
+    const pulse = usePulseOnChange(value);
+    const places = Math.max(2, String(value).length);
+    const nameSize = Math.min(height * 0.22, width * 0.135);
+    const size = Math.min(height * 0.53, (width - 12) / (places * DIGIT_WIDTH));
+    const digits = { kind: "segments", size, maxScale: 1, tone };
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={spoken}
+            testID={testID}
+            style={[layout.fill, layout.centred]}
+        >
+            <View>
+                <Label {...digits} style={styles.unlit}>
+                    {"8".repeat(places)}
+                </Label>
+                <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
+                    <Label {...digits} style={[styles.lit, styles[tone]]}>
+                        {value}
+                    </Label>
+                </Animated.View>
+            </View>
+            <View style={styles.name}>
+                <Icon name={icon} size={nameSize} tone="onBoard" />
+                <Label kind="section" size={nameSize} maxScale={1} tone="onBoard" numberOfLines={1}>
+                    {name}
+                </Label>
+            </View>
+        </View>
+    );
+}
+
+const GLOW = 8;
+// A phone clips a text's shadow at the text's edge, so the glow gets room of its own.
+const ROOM_TO_GLOW = { padding: GLOW, margin: -GLOW };
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        unlit: { opacity: 0.11 },
+        lit: {
+            ...ROOM_TO_GLOW,
+            textAlign: "right",
+            textShadowRadius: GLOW,
+            textShadowOffset: { width: 0, height: 0 },
+        },
+        lampAmber: { textShadowColor: colors.lampAmber },
+        lampRed: { textShadowColor: colors.lampRed },
+        lampGreen: { textShadowColor: colors.lampGreen },
+        name: { flexDirection: "row", alignItems: "center", gap: 3, marginTop: 1 },
+    }),
+);

@@ -1,0 +1,57 @@
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import Label from "@/components/base/Label";
+import { clockSince, snappedTwice } from "@/rules/game/liveWording";
+import { lastCountedPlay } from "@/rules/game/tally";
+import { counted } from "@/rules/wording";
+import { useComparison, useGame } from "@/stores/hooks";
+
+const LINE = { size: 14, maxScale: 1.2, numberOfLines: 1 };
+
+function HowLongAgo() {
+    const play = useGame((state) => lastCountedPlay(state.game.plays));
+    const [now, setNow] = useState(() => Date.now());
+    useEffect(() => {
+        const timer = setInterval(() => setNow(Date.now()), 1000);
+        return () => clearInterval(timer);
+    }, []);
+    return (
+        <Label kind="strong" {...LINE}>
+            {play ? `Last: #${play.number} · ${clockSince(play.at, now)} ago` : "No plays yet"}
+        </Label>
+    );
+}
+
+function fieldNote({ game, field }, side) {
+    const { length } = field[side];
+    const fullSide = game.rosters[side].playersPerSide;
+    if (length > 0 && length < fullSide) return `${length} of ${fullSide} on field`;
+    const play = lastCountedPlay(game.plays);
+    if (play) return `${counted(play.marks[side].length, "player")} on that play`;
+    return length > 0 ? "Tap SNAP on each play" : "Tap who is on the field";
+}
+
+function Remark({ side }) {
+    const twice = useGame(({ game }) => snappedTwice(game.plays) && game.plays.length);
+    const note = useGame((state) => fieldNote(state, side));
+    const progress = useComparison((state) => state.progress);
+    if (twice)
+        return <Label kind="strong" tone="error" {...LINE}>{`Tapped twice? Undo #${twice}`}</Label>;
+    return (
+        <Label tone="onSurfaceVariant" {...LINE}>
+            {progress ?? note}
+        </Label>
+    );
+}
+
+/** Tells the counter whether the play that they just watched has been tapped. */
+export default function LastPlay({ side }) {
+    return (
+        <View testID="last-play" style={layout.fill}>
+            <HowLongAgo />
+            <Remark side={side} />
+        </View>
+    );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import { RADIUS } from "@/assets/styles/measures";
+import Icon from "@/components/base/Icon";
+import Label from "@/components/base/Label";
+import Tappable from "@/components/base/Tappable";
+import { schemeStyles } from "@/components/base/theme";
+
+import useNeedsEntry from "./useNeedsEntry";
+
+/** One of the three neediest players, in the closed drawer. */
+export default function NeedsChip({ side, player, needs }) {
+    const styles = useStyles();
+    const { onField, tappable } = useNeedsEntry(side, player, needs);
+    const tone = onField ? "onPrimaryContainer" : "onSurface";
+    return (
+        <Tappable {...tappable} style={[styles.chip, onField && styles.onField]}>
+            <View style={styles.who}>
+                <Label kind="jersey" size={22} maxScale={1} tone={onField ? tone : "jersey"}>
+                    {player.jersey}
+                </Label>
+                {onField && <Icon name="check-bold" size={14} tone={tone} />}
+                <Label size={13} maxScale={1.1} tone={tone} numberOfLines={1} style={layout.shrink}>
+                    {onField ? "on" : player.firstName}
+                </Label>
+            </View>
+            <Label
+                kind="strong"
+                size={13}
+                maxScale={1.1}
+                tone={tone}
+                numberOfLines={1}
+            >{`needs ${needs}`}</Label>
+        </Tappable>
+    );
+}
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        chip: {
+            flex: 1,
+            alignItems: "center",
+            justifyContent: "center",
+            paddingHorizontal: 3,
+            borderRadius: RADIUS,
+            borderWidth: 1,
+            borderColor: colors.outline,
+            backgroundColor: colors.tile,
+        },
+        onField: { borderColor: colors.onFieldOutline, backgroundColor: colors.primaryContainer },
+        who: {
+            flexDirection: "row",
+            alignItems: "center",
+            gap: 3,
+            maxWidth: "100%",
+            marginBottom: -2,
+        },
+    }),
+);

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import { TARGET } from "@/assets/styles/measures";
+import MismatchBanner from "@/components/pairing/MismatchBanner";
+import { useComparison, useGame } from "@/stores/hooks";
+
+import LastPlay from "./LastPlay";
+import QuarterChip from "./QuarterChip";
+import StatusChips from "./StatusChips";
+import UnsavedTap from "./UnsavedTap";
+
+function MostUrgent({ gameId, side }) {
+    const unsaved = useGame((state) => state.unsaved !== null);
+    const mismatch = useComparison((state) => state.banner !== null);
+    if (unsaved) return <UnsavedTap style={layout.fill} />;
+    if (mismatch) return <MismatchBanner gameId={gameId} style={layout.fill} />;
+    return (
+        <>
+            <QuarterChip />
+            <LastPlay side={side} />
+        </>
+    );
+}
+
+/** Its height never changes, so nothing that appears here moves a tile. */
+export default function StatusRow({ gameId, side }) {
+    return (
+        <View testID="status-row" style={styles.row}>
+            <MostUrgent gameId={gameId} side={side} />
+            <StatusChips gameId={gameId} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: "row", alignItems: "center", gap: 6, height: TARGET },
+});

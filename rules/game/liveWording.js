@@ -1,0 +1,61 @@
+import { intervalToDuration } from "date-fns/intervalToDuration";
+
+import { jerseysOf, playerLabel } from "../players";
+import { counted } from "../wording";
+import { SIDES } from "./setup";
+import { isCounted, shortWithout } from "./tally";
+
+const DOUBLE_SNAP_MS = 2000;
+
+/** Time since a play as on a game clock, "0:18", or "2 h" once the seconds no longer matter. */
+export function clockSince(at, now) {
+    const { minutes = 0, seconds = 0 } = intervalToDuration({ start: at, end: Math.max(at, now) });
+    const hours = Math.floor((now - at) / 3_600_000);
+    return hours > 0 ? `${hours} h` : `${minutes}:${String(seconds).padStart(2, "0")}`;
+}
+
+/** Whether the newest play followed the one before too closely to be a play of its own. */
+export function snappedTwice(plays) {
+    const pair = plays.slice(-2);
+    const bothSnaps = pair.every((play) => isCounted(play) && play.addedAfter === null);
+    return pair.length === 2 && bothSnaps && pair[1].at - pair[0].at <= DOUBLE_SNAP_MS;
+}
+
+/** The warning for more players than a side has, or null. */
+export function tooManyOnField(rosters, field) {
+    const over = SIDES.filter((side) => field[side].length > rosters[side]?.playersPerSide);
+    if (over.length === 0) return null;
+    const whose = over[0] === "theirs" ? "Theirs: " : "";
+    return `${whose}${over.map((side) => field[side].length).join(" + ")} on field`;
+}
+
+export function undoQuestion({ rosters }, play) {
+    const lists = SIDES.filter((side) => play.marks[side].length > 0).map((side) => {
+        const jerseys = jerseysOf(rosters[side].players, play.marks[side]);
+        const team = rosters.theirs ? `${rosters[side].name} ` : "";
+        return `${team}${jerseys.length === 1 ? "player" : "players"} ${jerseys.join(", ")}`;
+    });
+    return `Remove play #${play.number} (${lists.join("; ")})?`;
+}
+
+const whose = (rosters, side) => (side === "theirs" ? `${rosters.theirs.name}: ` : "");
+
+/** A sentence for each team that has players who would be short again without this play. */
+export const undoWarnings = ({ rosters }, play, tally) =>
+    SIDES.filter((side) => rosters[side]).flatMap((side) => {
+        const names = shortWithout(play, side, rosters[side], tally.counts[side]).map(playerLabel);
+        if (names.length === 0) return [];
+        const each = names.length > 1 ? " each" : "";
+        return `${whose(rosters, side)}${names.join(", ")} will${each} need 1 more play again.`;
+    });
+
+/** Names whoever is still short, for the question before a game ends. */
+export function stillShortWarning({ rosters }, short) {
+    const lines = SIDES.filter((side) => short[side].length > 0).map((side) => {
+        const names = short[side].map(
+            ({ player, needs }) => `${playerLabel(player)} (needs ${needs})`,
+        );
+        return `${whose(rosters, side)}${counted(names.length, "player")} still short: ${names.join(", ")}.`;
+    });
+    return lines.length > 0 ? lines.join("\n\n") : null;
+}

@@ -5,6 +5,7 @@ import FieldGrid from "@/components/live/FieldGrid";
 import LiveHeader from "@/components/live/LiveHeader";
 import NeedsDrawer from "@/components/live/NeedsDrawer";
 import PackageBar from "@/components/live/PackageBar";
+import PackageChips from "@/components/live/PackageChips";
 import Scoreboard from "@/components/live/Scoreboard";
 import SnapButton from "@/components/live/SnapButton";
 import StatusRow from "@/components/live/StatusRow";
@@ -24,8 +25,10 @@ export default function Sideways({ gameId, side, tabs, shape: { gap, boardHeight
             <View style={[styles.column, { gap, width: columnWidth }]}>
                 {tabs}
                 <Scoreboard side={side} height={boardHeight} />
-                <PackageBar side={side} sides={[side]} gap={gap} />
-                <UndoButton />
+                <PackageChips sides={[side]} gap={gap} />
+                <PackageBar side={side} gap={gap}>
+                    <UndoButton />
+                </PackageBar>
                 <SnapButton height={100} style={layout.fill} />
             </View>
         </View>

@@ -5,6 +5,7 @@ import FieldGrid from "@/components/live/FieldGrid";
 import LiveHeader from "@/components/live/LiveHeader";
 import NeedsPanel from "@/components/live/NeedsPanel";
 import PackageBar from "@/components/live/PackageBar";
+import PackageChips from "@/components/live/PackageChips";
 import Scoreboard from "@/components/live/Scoreboard";
 import SnapButton from "@/components/live/SnapButton";
 import StatusRow from "@/components/live/StatusRow";
@@ -18,7 +19,7 @@ export default function WithColumn({ gameId, side, tabs, shape }) {
     return (
         <View style={styles.halves}>
             <View style={[layout.fill, { gap }]}>
-                <LiveHeader gameId={gameId} />
+                <LiveHeader gameId={gameId} roomy />
                 <StatusRow gameId={gameId} side={side} />
                 {tabs}
                 <View style={styles.halves}>
@@ -30,7 +31,9 @@ export default function WithColumn({ gameId, side, tabs, shape }) {
             <View style={[styles.column, { gap, width: columnWidth }]}>
                 <Scoreboard side={side} height={boardHeight} />
                 <NeedsPanel side={side} />
-                <PackageBar side={side} sides={sides} gap={gap} />
+                <PackageBar side={side} gap={gap}>
+                    <PackageChips sides={sides} gap={gap} />
+                </PackageBar>
                 <UndoButton />
                 <SnapButton height={snapHeight} style={{ height: snapHeight }} />
             </View>

@@ -35,7 +35,7 @@ export default function Lamp({ value, name, spoken, icon, tone, width, height, t
     const styles = useStyles();
     const pulse = usePulseOnChange(value);
     const places = Math.max(2, String(value).length);
-    const nameSize = Math.min(height * 0.22, width * 0.135);
+    const nameSize = Math.min(height * 0.22, width * 0.13, 22);
     const size = Math.min(height * 0.53, (width - 12) / (places * DIGIT_WIDTH));
     const digits = { kind: "segments", size, maxScale: 1, tone };
 
@@ -52,7 +52,7 @@ export default function Lamp({ value, name, spoken, icon, tone, width, height, t
                     {"8".repeat(places)}
                 </Label>
                 <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
-                    <Label {...digits} style={[styles.lit, styles[tone]]}>
+                    <Label {...digits} style={styles[tone]}>
                         {value}
                     </Label>
                 </Animated.View>
@@ -67,22 +67,24 @@ export default function Lamp({ value, name, spoken, icon, tone, width, height, t
     );
 }
 
-const GLOW = 8;
-// A phone clips a text's shadow at the text's edge, so the glow gets room of its own.
-const ROOM_TO_GLOW = { padding: GLOW, margin: -GLOW };
+const GLOW = 10;
+
+const glowing = (color) => ({
+    textAlign: "right",
+    textShadowColor: color,
+    textShadowRadius: GLOW,
+    textShadowOffset: { width: 0, height: 0 },
+    // A phone clips a shadow at its text's edge, so the glow gets room of its own.
+    padding: GLOW,
+    margin: -GLOW,
+});
 
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({
         unlit: { opacity: 0.11 },
-        lit: {
-            ...ROOM_TO_GLOW,
-            textAlign: "right",
-            textShadowRadius: GLOW,
-            textShadowOffset: { width: 0, height: 0 },
-        },
-        lampAmber: { textShadowColor: colors.lampAmber },
-        lampRed: { textShadowColor: colors.lampRed },
-        lampGreen: { textShadowColor: colors.lampGreen },
-        name: { flexDirection: "row", alignItems: "center", gap: 3, marginTop: 1 },
+        lampAmber: glowing(colors.lampAmber),
+        lampRed: glowing(colors.lampRed),
+        lampGreen: glowing(colors.lampGreen),
+        name: { flexDirection: "row", alignItems: "center", gap: 4, marginTop: 1 },
     }),
 );

@@ -10,7 +10,7 @@ import { useAttempt, useDialogs } from "@/components/dialogs/hooks";
 import { stillShortWarning } from "@/rules/game/liveWording";
 import { useGame, useStores } from "@/stores/hooks";
 
-export default function LiveHeader({ gameId }) {
+export default function LiveHeader({ gameId, roomy }) {
     const navigation = useNavigation();
     const stores = useStores();
     const attempt = useAttempt();
@@ -40,14 +40,21 @@ export default function LiveHeader({ gameId }) {
                 role="heading"
                 aria-level={1}
                 aria-label={`${team} vs ${opponent}`}
-                style={layout.fill}
+                style={[layout.fill, roomy && styles.oneLine]}
             >
-                <Label kind="title" size={21} maxScale={1} numberOfLines={1}>
+                <Label
+                    kind="title"
+                    size={roomy ? 30 : 21}
+                    style={layout.shrink}
+                    maxScale={1}
+                    numberOfLines={1}
+                >
                     {team}
                 </Label>
                 <Label
                     kind="title"
-                    size={15}
+                    size={roomy ? 24 : 15}
+                    style={layout.shrink}
                     maxScale={1}
                     numberOfLines={1}
                     tone="onSurfaceVariant"
@@ -78,4 +85,5 @@ export default function LiveHeader({ gameId }) {
 
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center", height: TARGET, marginLeft: -8 },
+    oneLine: { flexDirection: "row", alignItems: "baseline", gap: 8 },
 });

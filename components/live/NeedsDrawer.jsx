@@ -11,7 +11,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import layout from "@/assets/styles/layout";
-import { PANEL_RADIUS } from "@/assets/styles/measures";
+import { RADIUS } from "@/assets/styles/measures";
 import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
@@ -119,7 +119,7 @@ const useStyles = schemeStyles((colors) =>
             right: 0,
             bottom: 0,
             overflow: "hidden",
-            borderRadius: PANEL_RADIUS,
+            borderRadius: RADIUS,
             borderWidth: 1,
             borderColor: colors.outline,
             backgroundColor: colors.surface,

@@ -1,16 +1,13 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { RADIUS, TARGET } from "@/assets/styles/measures";
 import IconButton from "@/components/base/IconButton";
-import Label from "@/components/base/Label";
 import { schemeStyles } from "@/components/base/theme";
 import { useDialogs } from "@/components/dialogs/hooks";
 import { useGame } from "@/stores/hooks";
 
-import PackageChip from "./PackageChip";
 import PackageSheet from "./PackageSheet";
-import { usePackages } from "./usePackages";
 
 function PreviousField() {
     const styles = useStyles();
@@ -29,11 +26,10 @@ function PreviousField() {
     );
 }
 
-/** `sides` are the rosters in view, and `side` is the one that the scoreboard shows. */
-export default function PackageBar({ side, sides, gap }) {
+/** Package and Previous field, either side of `children`. */
+export default function PackageBar({ side, gap, children }) {
     const styles = useStyles();
     const { openSheet } = useDialogs();
-    const packages = usePackages(sides);
 
     return (
         <View testID="package-bar" style={[styles.bar, { gap }]}>
@@ -44,29 +40,7 @@ export default function PackageBar({ side, sides, gap }) {
                 onPress={() => openSheet(PackageSheet, { side })}
                 style={styles.end}
             />
-            {packages.length > 0 ? (
-                <ScrollView
-                    horizontal
-                    showsHorizontalScrollIndicator={false}
-                    style={layout.fill}
-                    contentContainerStyle={[styles.chips, { gap }]}
-                >
-                    {packages.map((saved) => (
-                        <PackageChip key={saved.id} saved={saved} />
-                    ))}
-                </ScrollView>
-            ) : (
-                <Label
-                    kind="small"
-                    size={13}
-                    maxScale={1.1}
-                    numberOfLines={2}
-                    tone="onSurfaceVariant"
-                    style={styles.hint}
-                >
-                    Save a field in Package to set it in one tap.
-                </Label>
-            )}
+            <View style={layout.fill}>{children}</View>
             <PreviousField />
         </View>
     );
@@ -75,8 +49,6 @@ export default function PackageBar({ side, sides, gap }) {
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({
         bar: { flexDirection: "row", alignItems: "center", height: TARGET },
-        chips: { flexGrow: 1 },
-        hint: { flex: 1, textAlign: "center" },
         end: { width: 62, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.outline },
         disabled: { borderStyle: "dashed" },
     }),

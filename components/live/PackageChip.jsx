@@ -35,6 +35,7 @@ export default function PackageChip({ saved }) {
                 size={15}
                 maxScale={1.3}
                 numberOfLines={1}
+                style={styles.name}
                 tone={isOn ? "onPrimaryContainer" : "onSurface"}
             >
                 {saved.name}
@@ -48,7 +49,6 @@ const useStyles = schemeStyles((colors) =>
     StyleSheet.create({
         chip: {
             flexGrow: 1,
-            maxWidth: 200,
             alignItems: "center",
             justifyContent: "center",
             paddingHorizontal: 9,
@@ -57,6 +57,7 @@ const useStyles = schemeStyles((colors) =>
             borderColor: colors.outline,
             backgroundColor: colors.panel,
         },
+        name: { maxWidth: 130 },
         on: {
             paddingHorizontal: 8,
             borderWidth: 2,

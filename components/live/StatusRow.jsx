@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { TARGET } from "@/assets/styles/measures";
@@ -10,15 +10,21 @@ import QuarterChip from "./QuarterChip";
 import StatusChips from "./StatusChips";
 import UnsavedTap from "./UnsavedTap";
 
+const ROOM_BESIDE_BANNER = 390;
+
 function MostUrgent({ gameId, side }) {
     const unsaved = useGame((state) => state.unsaved !== null);
     const mismatch = useComparison((state) => state.banner !== null);
+    const { width } = useWindowDimensions();
     if (unsaved) return <UnsavedTap style={layout.fill} />;
-    if (mismatch) return <MismatchBanner gameId={gameId} style={layout.fill} />;
     return (
         <>
-            <QuarterChip />
-            <LastPlay side={side} />
+            {(!mismatch || width >= ROOM_BESIDE_BANNER) && <QuarterChip />}
+            {mismatch ? (
+                <MismatchBanner gameId={gameId} style={layout.fill} />
+            ) : (
+                <LastPlay side={side} />
+            )}
         </>
     );
 }

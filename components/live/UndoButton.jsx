@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
         minWidth: 96,
         paddingHorizontal: 2,
     },
-    aboveSnap: { height: 52 },
+    aboveSnap: { paddingHorizontal: 2 },
 });

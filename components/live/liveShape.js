@@ -9,7 +9,7 @@ function upright(width, height) {
     if (height < 620) return { gap: 4, boardHeight: 50, snapHeight: 88 };
     if (height < 730) return { gap: 5, boardHeight: 62, snapHeight: 88 };
     if (width < TABLET_SHORT_SIDE) return { gap: 6, boardHeight: 78, snapHeight: 92 };
-    return { gap: 10, boardHeight: 124, snapHeight: 132 };
+    return { gap: 10, boardHeight: 124, snapHeight: 132, roomy: true };
 }
 
 /**

@@ -1,1 +1,3 @@
-export default {};
+import Summary from "../summary";
+
+export default { Summary };

@@ -1,0 +1,21 @@
+import { View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import Icon from "@/components/base/Icon";
+import Label from "@/components/base/Label";
+
+/** Whether a report's team met its minimum. */
+export default function Verdict({ team: { side, anyShort, verdict } }) {
+    return (
+        <View style={layout.row}>
+            <Icon
+                name={anyShort ? "alert-outline" : "check-circle-outline"}
+                size={30}
+                tone={anyShort ? "error" : "primary"}
+            />
+            <Label kind="strong" size={18} testID={`verdict-${side}`} style={layout.fill}>
+                {verdict}
+            </Label>
+        </View>
+    );
+}

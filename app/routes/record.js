@@ -1,3 +1,4 @@
+import PlayLog from "../playLog";
 import Summary from "../summary";
 
-export default { Summary };
+export default { Summary, PlayLog };

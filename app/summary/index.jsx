@@ -2,11 +2,12 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import IconButton from "@/components/base/IconButton";
-import Label from "@/components/base/Label";
 import OpenGame from "@/components/base/OpenGame";
 import Panel from "@/components/base/Panel";
 import Screen from "@/components/base/Screen";
+import UnsavedTap from "@/components/live/UnsavedTap";
 import ExportButtons from "@/components/record/ExportButtons";
+import FinalBoard from "@/components/record/FinalBoard";
 import LockPanel from "@/components/record/LockPanel";
 import PairedPanel from "@/components/record/PairedPanel";
 import SummaryList from "@/components/record/SummaryList";
@@ -42,11 +43,16 @@ function Summary() {
                     onPress={() => navigation.navigate("PlayLog", { gameId })}
                 />
             }
-            footer={<ExportButtons report={report} />}
+            footer={
+                <>
+                    <UnsavedTap />
+                    <ExportButtons report={report} />
+                </>
+            }
         >
             <SummaryList game={game} report={report}>
+                <FinalBoard report={report} />
                 <Panel>
-                    <Label testID="total-plays">{`Plays run: ${report.totalPlays}`}</Label>
                     <Verdict team={report.teams[0]} />
                     <LockPanel report={report} />
                 </Panel>

@@ -1,6 +1,6 @@
 import Label from "@/components/base/Label";
-import { isCorrected } from "@/rules/report/trail";
 import { describePlay } from "@/rules/report/plays";
+import { isCorrected } from "@/rules/report/trail";
 
 import RecordRow from "./RecordRow";
 

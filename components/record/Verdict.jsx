@@ -5,7 +5,8 @@ import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 
 /** Whether a report's team met its minimum. */
-export default function Verdict({ team: { side, anyShort, verdict } }) {
+export default function Verdict({ team: { side, shortCount, verdict } }) {
+    const anyShort = shortCount > 0;
     return (
         <View style={layout.row}>
             <Icon

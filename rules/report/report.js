@@ -59,7 +59,7 @@ function teamReport(game, side, counts) {
         name,
         minPlays,
         players,
-        anyShort: players.some(({ outcome }) => outcome === "short"),
+        shortCount: players.filter(({ outcome }) => outcome === "short").length,
         verdict: verdictOf(players, minPlays),
     };
 }

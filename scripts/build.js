@@ -2,6 +2,7 @@ const { existsSync, readdirSync, statSync, utimesSync } = require("node:fs");
 const path = require("node:path");
 
 const { expo, ROOT } = require("./expo");
+const { checkPhoneBundle } = require("./native/phoneBundle");
 const { copyOcrFiles } = require("./ocrFiles");
 const { PREVIEW_ENV } = require("./preview/suggestionBox");
 
@@ -23,7 +24,11 @@ function buildWeb() {
 // Hermes's compiler has no build for Linux on Arm.
 const NO_HERMES_COMPILER = process.platform === "linux" && process.arch !== "x64";
 
-const buildPhone = (platform) => exportTo(platform, NO_HERMES_COMPILER ? ["--no-bytecode"] : []);
+function buildPhone(platform) {
+    const listings = ["--source-maps", "--dump-assetmap"];
+    exportTo(platform, NO_HERMES_COMPILER ? [...listings, "--no-bytecode"] : listings);
+    checkPhoneBundle(path.join(ROOT, "dist", platform));
+}
 
 function lastEdited(folder) {
     const times = readdirSync(folder, { withFileTypes: true })

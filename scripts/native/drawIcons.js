@@ -12,7 +12,7 @@ const { ROOT } = require("../expo");
 const SEGMENTS = readFileSync(path.join(ROOT, "assets/fonts/DSEG7Classic-Bold.ttf"), "base64");
 const BALL = "M -47 0 C -30 -41 30 -41 47 0 C 30 41 -30 41 -47 0 Z";
 const LACES = "M -11 -21 H 11 M -7 -23.5 v 5 M 0 -23.5 v 5 M 7 -23.5 v 5";
-const STRIPES = "M -30 -19 Q -34 0 -30 19 M 30 -19 Q 34 0 30 19";
+const STRIPES = "M -29.5 -20.5 Q -34 0 -29.5 20.5 M 29.5 -20.5 Q 34 0 29.5 20.5";
 
 const digits = (text, paint) =>
     `<text y="18" font-family="Segments" font-size="29" text-anchor="middle" ${paint}>${text}</text>`;

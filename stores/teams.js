@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { checkInput, lineupInput, playerInput, teamInput } from "@/rules/inputs";
+import { requireFreeName } from "@/rules/lineups";
 import { requireFreeJersey, requireRoomFor } from "@/rules/players";
 import Refusal from "@/rules/Refusal";
 import { listGames, listLiveGames } from "@/storage/loadGames";
@@ -100,11 +101,7 @@ export function createTeamsStore({ database, now, newId }) {
             saveLineup: (teamId, lineupId, input) =>
                 changeSquad(teamId, ({ lineups }) => {
                     const lineup = checkInput(lineupInput, input);
-                    if (lineups.some(({ id, name }) => name === lineup.name && id !== lineupId)) {
-                        throw new Refusal(`There is already a lineup named ${lineup.name}.`, {
-                            field: "name",
-                        });
-                    }
+                    requireFreeName(lineups, { ...lineup, id: lineupId });
                     return [
                         lineupId
                             ? stored.updateLineup(lineupId, lineup)

@@ -4,6 +4,7 @@ import { useState } from "react";
 import FormField from "@/components/base/FormField";
 import Screen from "@/components/base/Screen";
 import useCheckedForm from "@/components/base/useCheckedForm";
+import { useDialogs } from "@/components/dialogs/hooks";
 import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
 import AttendanceField from "@/components/newGame/AttendanceField";
 import { calendarDay } from "@/components/newGame/calendarDay";
@@ -12,12 +13,16 @@ import PairedSwitch from "@/components/newGame/PairedSwitch";
 import FieldRow from "@/components/teams/FieldRow";
 import FormFooter from "@/components/teams/FormFooter";
 import OpenTeam from "@/components/teams/OpenTeam";
+import FreeGamesLeft from "@/components/upgrade/FreeGamesLeft";
+import UpgradeSheet from "@/components/upgrade/UpgradeSheet";
 import { gameInput } from "@/rules/inputs";
+import UpgradeNeeded from "@/rules/UpgradeNeeded";
 import { useGame } from "@/stores/hooks";
 
 function GameForm({ team, players }) {
     const navigation = useNavigation();
     const create = useGame((state) => state.create);
+    const { openSheet } = useDialogs();
     const [today] = useState(() => calendarDay(new Date()));
     const form = useCheckedForm({
         schema: gameInput,
@@ -28,14 +33,21 @@ function GameForm({ team, players }) {
             paired: false,
             attendance: {},
         },
-        async save(input) {
-            const gameId = await create(team.id, input);
-            allowLeaving();
-            navigation.replace(input.paired ? "Pairing" : "Live", { gameId });
-        },
+        save: (input) => start(input).catch(offerUpgrade),
     });
     const allowLeaving = useLeaveGuard(form.isDirty);
     const { control } = form;
+
+    async function start(input) {
+        const gameId = await create(team.id, input);
+        allowLeaving();
+        navigation.replace(input.paired ? "Pairing" : "Live", { gameId });
+    }
+
+    function offerUpgrade(error) {
+        if (!(error instanceof UpgradeNeeded)) throw error;
+        openSheet(UpgradeSheet, { reason: error.message });
+    }
 
     return (
         <Screen
@@ -43,6 +55,7 @@ function GameForm({ team, players }) {
             subtitle={team.name}
             footer={<FormFooter form={form} icon="whistle" label="Start" />}
         >
+            <FreeGamesLeft />
             <FormField
                 control={control}
                 name="opponent"

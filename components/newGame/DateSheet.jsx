@@ -1,8 +1,10 @@
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet, View } from "react-native";
+import { PaperProvider, useTheme } from "react-native-paper";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
 
 import { MARGIN } from "@/assets/styles/measures";
+import Icon from "@/components/base/Icon";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
 
@@ -12,7 +14,17 @@ registerTranslation("en", en);
 
 const YEARS_AROUND = 2;
 
+// Paper's own glyphs reach a screen reader as pictures without a name.
+const OUR_ICONS = { icon: ({ name, size }) => <Icon name={name} size={size} /> };
+
+// The calendar sets its days in Paper's smallest type, which sunlight washes out.
+function withLargerType(theme) {
+    const large = { fontFamily: "BodyBold", fontWeight: "400", fontSize: 17, lineHeight: 22 };
+    return { ...theme, fonts: { ...theme.fonts, bodySmall: large, titleSmall: large } };
+}
+
 export default function DateSheet({ day, onPick, onClose }) {
+    const theme = useTheme();
     const shown = parseISO(day);
 
     function pick({ date }) {
@@ -27,14 +39,16 @@ export default function DateSheet({ day, onPick, onClose }) {
             actions={<SheetButton label="Cancel" onPress={onClose} />}
         >
             <View style={styles.calendar}>
-                <Calendar
-                    locale="en"
-                    mode="single"
-                    date={shown}
-                    startYear={shown.getFullYear() - YEARS_AROUND}
-                    endYear={shown.getFullYear() + YEARS_AROUND}
-                    onChange={pick}
-                />
+                <PaperProvider theme={withLargerType(theme)} settings={OUR_ICONS}>
+                    <Calendar
+                        locale="en"
+                        mode="single"
+                        date={shown}
+                        startYear={shown.getFullYear() - YEARS_AROUND}
+                        endYear={shown.getFullYear() + YEARS_AROUND}
+                        onChange={pick}
+                    />
+                </PaperProvider>
             </View>
         </Sheet>
     );

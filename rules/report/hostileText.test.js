@@ -1,5 +1,5 @@
 import escapeHtml from "escape-html";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { readCsv, readHtmlRows } from "@/testing/readReport";
 import { addTeam, kickOff, openTestApp, runPlays } from "@/testing/testApp";

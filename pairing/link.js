@@ -133,11 +133,10 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         view: () => ({
             pairing: ledger.pairing,
             peer: ledger.peer,
-            connected: session?.isConnected() ?? false,
-            caughtUp: session?.isCaughtUp() ?? false,
             onWifi: ownAddress !== null,
             denied: denied && !session,
             problem,
+            ...session?.view(),
             ...side?.view(),
         }),
     };

@@ -104,7 +104,10 @@ export function startSession({ wire, welcome, ledger, now, timers, onChange, onE
         },
         sync,
         close: wire.close,
-        isConnected: () => peerBeat !== null,
-        isCaughtUp: () => peerBeat !== null && ledger.peer.seq >= peerSent,
+        view: () => ({
+            connected: peerBeat !== null,
+            caughtUp: peerBeat !== null && ledger.peer.seq >= peerSent,
+            peerClock: peerBeat?.clock ?? null,
+        }),
     };
 }

@@ -14,6 +14,7 @@ const UNLINKED = {
     caughtUp: false,
     role: null,
     clockOffset: 0,
+    peerClock: null,
     peer: null,
     task: null,
     code: null,
@@ -63,6 +64,7 @@ function statementsFor(before, after) {
  * - `role`: "host", "guest", or null before pairing.
  * - `clockOffset`: milliseconds to add to the peer's clock to get ours. The two phones' offsets
  *   are exact negatives.
+ * - `peerClock`: the time in the peer's latest heartbeat, on its clock; null when not connected.
  * - `peer`: `{ gameId, plays, startedAt, ended }` once the open game's stored messages are loaded,
  *   else null, as in a solo game. `plays` are shaped as a game's, with times on the peer's clock
  *   and `marks` turned to our side (`marks.ours` is the peer's count of our players). Unchanged

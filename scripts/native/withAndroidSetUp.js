@@ -26,4 +26,5 @@ function editStyles(config) {
 }
 
 /** An Expo config plugin for the Android settings that app.json has no key for. */
-module.exports = (config) => withAndroidStyles(withAndroidManifest(config, editManifest), editStyles);
+module.exports = (config) =>
+    withAndroidStyles(withAndroidManifest(config, editManifest), editStyles);

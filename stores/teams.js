@@ -30,8 +30,15 @@ export function createTeamsStore({ database, now, newId }) {
             return games;
         }
 
+        // Each change is worked out from the squad that the one before it left.
+        let lastChange = Promise.resolve();
+
         async function changeSquad(teamId, statementsFor) {
-            await database.commit(statementsFor(await stored.loadSquad(database, teamId)));
+            const change = lastChange.then(async () =>
+                database.commit(statementsFor(await stored.loadSquad(database, teamId))),
+            );
+            lastChange = change.catch(() => {});
+            await change;
             await Promise.all([loadSquad(teamId), load()]);
         }
 

@@ -38,7 +38,7 @@ export default function DateSheet({ day, onPick, onClose }) {
             onClose={onClose}
             actions={<SheetButton label="Cancel" onPress={onClose} />}
         >
-            <View style={styles.calendar}>
+            <View testID="calendar" style={styles.calendar}>
                 <PaperProvider theme={withLargerType(theme)} settings={OUR_ICONS}>
                     <Calendar
                         locale="en"

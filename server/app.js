@@ -33,7 +33,8 @@ const checkWith =
     };
 
 function answerError(error, request, reply) {
-    if (error.statusCode < 500) return reply.code(error.statusCode).send({ message: error.message });
+    if (error.statusCode < 500)
+        return reply.code(error.statusCode).send({ message: error.message });
     request.log.error(error);
     return reply.code(500).send({ message: "The suggestion box had a problem." });
 }
@@ -90,8 +91,13 @@ async function buildApp(settings) {
         url: "/suggestions/:id/vote",
         schema: SCHEMAS.vote,
         async handler({ method, params, body }, reply) {
-            const suggestion = database.setVote({ id: Number(params.id), ...body }, method === "PUT");
-            return suggestion ?? reply.code(404).send({ message: "That suggestion has been removed." });
+            const suggestion = database.setVote(
+                { id: Number(params.id), ...body },
+                method === "PUT",
+            );
+            return (
+                suggestion ?? reply.code(404).send({ message: "That suggestion has been removed." })
+            );
         },
     });
 

@@ -69,7 +69,10 @@ test("bad input gets a 4xx with a message, and stores nothing", async () => {
 
 test("requests and posts are limited by address, and the health check is not", async () => {
     server = await startServer({ REQUESTS_PER_MINUTE: "2", POSTS_PER_MINUTE: "1" });
-    const tooMany = { status: 429, message: expect.stringMatching(/^Too many requests. Try again/) };
+    const tooMany = {
+        status: 429,
+        message: expect.stringMatching(/^Too many requests. Try again/),
+    };
     await call("POST", "/suggestions", IDEA);
     expect(await call("POST", "/suggestions", IDEA)).toEqual(tooMany);
     await call("GET", "/suggestions");
@@ -83,7 +86,9 @@ test("behind a trusted proxy, each caller has a limit of their own", async () =>
     server = await startServer({ REQUESTS_PER_MINUTE: "1", TRUSTED_PROXIES: "127.0.0.1" });
     const statuses = [];
     for (const caller of ["192.0.2.1", "192.0.2.2", "192.0.2.1"]) {
-        const { status } = await call("GET", "/suggestions", undefined, { "x-forwarded-for": caller });
+        const { status } = await call("GET", "/suggestions", undefined, {
+            "x-forwarded-for": caller,
+        });
         statuses.push(status);
     }
     expect(statuses).toEqual([200, 200, 429]);
@@ -113,7 +118,10 @@ test("the operator removes a post while the server runs, and its id is not used 
     expect(await call("POST", "/suggestions", IDEA)).toMatchObject({ id: 2, votes: 0 });
 
     expect(remove(server.file, "1").stderr).toMatch("There is no suggestion 1");
-    expect(remove(server.file)).toMatchObject({ status: 1, stderr: expect.stringMatching("Usage") });
+    expect(remove(server.file)).toMatchObject({
+        status: 1,
+        stderr: expect.stringMatching("Usage"),
+    });
     const mistyped = scratchFile();
     expect(remove(mistyped, "2").stderr).toMatch("There is no database");
     expect(existsSync(mistyped)).toBe(false);

@@ -38,7 +38,12 @@ beforeEach(async () => {
 afterEach(() => app.close());
 
 test("a game counts once: not while it waits to pair, and not again when reopened", async () => {
-    await game().create(teamId, { opponent: "Owls", date: "2027-09-11", minPlays: 8, paired: true });
+    await game().create(teamId, {
+        opponent: "Owls",
+        date: "2027-09-11",
+        minPlays: 8,
+        paired: true,
+    });
     await purchases().refresh();
     expect(purchases().freeGames).toBe(3);
 
@@ -57,14 +62,17 @@ test("past the limit a new game is refused, and an old one is still reopened and
     expect(game().game.plays).toHaveLength(2);
 });
 
-test.each(["cancel", "failure", "pending"])("a purchase ending in %s changes nothing", async (outcome) => {
-    await spendFreeGames(app, teamId);
-    switches.outcome = outcome;
-    expect(await purchases().purchase("pro")).toBe(outcome);
-    await restart();
-    expect(await purchases().restore()).toBe("nothingToRestore");
-    await expect(kickOff(app, teamId)).rejects.toThrow(UpgradeNeeded);
-});
+test.each(["cancel", "failure", "pending"])(
+    "a purchase ending in %s changes nothing",
+    async (outcome) => {
+        await spendFreeGames(app, teamId);
+        switches.outcome = outcome;
+        expect(await purchases().purchase("pro")).toBe(outcome);
+        await restart();
+        expect(await purchases().restore()).toBe("nothingToRestore");
+        await expect(kickOff(app, teamId)).rejects.toThrow(UpgradeNeeded);
+    },
+);
 
 test("a purchase holds through restarts for 7 days offline, and returns with the store", async () => {
     await spendFreeGames(app, teamId);

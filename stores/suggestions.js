@@ -7,7 +7,7 @@ import { loadDraft, saveDraft } from "@/storage/suggestions";
  * Nothing here reaches the server until the Suggestions screen asks.
  *
  * - `suggestions` holds only what the server said; `wantedVotes`, by id, the taps still under way.
- * - `loading` is "first" or "more" while a page is fetched, and `loadProblem` says why one was not.
+ * - `loadProblem` and `postProblem` say why the last page or post failed.
  * - `draft` is null until `open` has read it.
  */
 export function createSuggestionsStore({ database, services, settings }) {
@@ -15,28 +15,29 @@ export function createSuggestionsStore({ database, services, settings }) {
     const { installId } = settings.getState();
 
     return createStore((set, get) => {
-        // The page being fetched, with the posts and votes that were confirmed after it was asked for.
+        // The page being fetched, with the votes that were confirmed after it was asked for.
         let fetching = null;
 
         async function fetchPage(after) {
-            const mine = { confirmed: [] };
+            const mine = { confirmed: new Map() };
             fetching = mine;
-            set({ loading: after ? "more" : "first", loadProblem: null });
+            set({ loading: true, loadProblem: null, ...(!after && { suggestions: [] }) });
             try {
                 const { suggestions, next } = await box.list({ installId, after });
                 if (fetching !== mine) return;
-                const earlier = after ? get().suggestions : [];
-                const all = withoutRepeats([...earlier, ...suggestions, ...mine.confirmed]);
-                set({ suggestions: all, next, loading: null });
+                const page = suggestions.map((listed) => mine.confirmed.get(listed.id) ?? listed);
+                const all = withoutRepeats([...get().suggestions, ...page]);
+                set({ suggestions: all, next, loading: false });
             } catch (error) {
                 if (fetching !== mine) return;
-                set({ loading: null, loadProblem: { message: error.message, after } });
+                set({ loading: false, loadProblem: { message: error.message, after } });
             }
         }
 
-        function show(confirmed, around) {
-            fetching?.confirmed.push(confirmed);
-            set({ suggestions: withoutRepeats([...around, ...get().suggestions, confirmed]) });
+        function confirmVote(confirmed) {
+            fetching?.confirmed.set(confirmed.id, confirmed);
+            const updated = (listed) => (listed.id === confirmed.id ? confirmed : listed);
+            set({ suggestions: get().suggestions.map(updated) });
         }
 
         function wantVote(id, voted) {
@@ -47,7 +48,7 @@ export function createSuggestionsStore({ database, services, settings }) {
             hasServer: box !== null,
             suggestions: [],
             next: null,
-            loading: null,
+            loading: true,
             loadProblem: null,
             wantedVotes: {},
             draft: null,
@@ -78,13 +79,16 @@ export function createSuggestionsStore({ database, services, settings }) {
                 try {
                     const posted = await box.post({ ...get().draft, installId });
                     // With no votes yet it belongs at the end, where its author would not see it.
-                    show(posted, [posted]);
+                    set({ suggestions: withoutRepeats([posted, ...get().suggestions]) });
                 } catch (error) {
                     set({ posting: false, postProblem: error.message });
                     return false;
                 }
                 set({ posting: false });
-                await get().editDraft(EMPTY_DRAFT);
+                // If this write fails the draft comes back, and posting it again makes no second post.
+                await get()
+                    .editDraft(EMPTY_DRAFT)
+                    .catch(() => {});
                 return true;
             },
 
@@ -98,7 +102,7 @@ export function createSuggestionsStore({ database, services, settings }) {
                     // One request at a time, so that quick taps cannot arrive out of order.
                     while (voted !== get().wantedVotes[id]) {
                         voted = !voted;
-                        show(await box.vote({ installId, id, voted }), []);
+                        confirmVote(await box.vote({ installId, id, voted }));
                     }
                 } finally {
                     wantVote(id, undefined);

@@ -1,3 +1,5 @@
+import HelpArticle from "../helpArticle";
+import Suggestions from "../suggestions";
 import Tour from "../tour";
 
-export default { Tour };
+export default { Tour, HelpArticle, Suggestions };

@@ -1,15 +1,24 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
-import { MARGIN } from "@/assets/styles/measures";
-import Icon from "@/components/base/Icon";
+import { GAP, MARGIN } from "@/assets/styles/measures";
 import Label from "@/components/base/Label";
+import { useLook } from "@/components/base/theme";
+
+const LEAST_HEIGHT_FOR_PICTURE = 560;
 
 export default function TourCard({ card, width, shown }) {
+    const screen = useWindowDimensions();
+    const { textScale } = useLook();
+    const pictureWidth = Math.min(screen.width - 2 * MARGIN, screen.height * 0.44, 480);
     return (
         <View aria-hidden={!shown} style={{ width }}>
             <ScrollView tabIndex={shown ? 0 : -1} contentContainerStyle={styles.card}>
-                <Icon name={card.icon} size={96} tone="primary" />
+                {screen.height >= LEAST_HEIGHT_FOR_PICTURE * Math.min(textScale, 1.5) && (
+                    <View aria-hidden style={[styles.picture, { width: pictureWidth }]}>
+                        <card.Picture width={pictureWidth} />
+                    </View>
+                )}
                 <Label
                     kind="title"
                     size={34}
@@ -36,5 +45,6 @@ const styles = StyleSheet.create({
         gap: 12,
         padding: MARGIN,
     },
+    picture: { gap: GAP, marginBottom: 12, pointerEvents: "none" },
     text: { maxWidth: 440 },
 });

@@ -55,9 +55,15 @@ export default function Tour({ navigation }) {
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
                 onContentSizeChange={() => turnTo(shown)}
             >
-                {CARDS.map((card, index) => (
-                    <TourCard key={card.title} card={card} width={width} shown={index === shown} />
-                ))}
+                {width > 0 &&
+                    CARDS.map((card, index) => (
+                        <TourCard
+                            key={card.title}
+                            card={card}
+                            width={width}
+                            shown={index === shown}
+                        />
+                    ))}
             </ScrollView>
             <View style={[styles.bar, styles.footer]}>
                 <Button

@@ -1,2 +1,6 @@
+import { advertise, browse, isAllowed } from "./discovery";
+import { dial, listen } from "./sockets";
+import { wifiAddress } from "./wifi";
+
 /** Sockets and discovery, as the pairing store takes them. */
-export default {};
+export default { listen, dial, advertise, browse, isAllowed, ownAddress: wifiAddress };

@@ -1,1 +1,3 @@
-export default {};
+import Pairing from "../pairing";
+
+export default { Pairing };

@@ -1,0 +1,16 @@
+import FormField from "@/components/base/FormField";
+
+export default function AddressField({ ...rest }) {
+    return (
+        <FormField
+            name="address"
+            label="Host address"
+            hint="As on the host’s Pairing screen, like 192.168.1.20:50123."
+            keyboardType="numbers-and-punctuation"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            {...rest}
+        />
+    );
+}

@@ -1,0 +1,5 @@
+import Refusal from "@/rules/Refusal";
+
+export async function openSettings() {
+    throw new Refusal("In a browser, use the site settings beside the address bar.");
+}

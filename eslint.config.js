@@ -26,7 +26,7 @@ const zones = LAYERS.flatMap((row, index) =>
 );
 
 module.exports = defineConfig([
-    { ignores: ["dist", "ios", "android", ".expo", "test-results"] },
+    { ignores: ["**/dist", "ios", "android", ".expo", "test-results"] },
     expo,
     {
         settings: { "import/resolver": { typescript: { project: `${__dirname}/jsconfig.json` } } },

@@ -1,4 +1,4 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 
 import { scratchFile } from "@/testing/scratch";
 import { openTestApp } from "@/testing/testApp";
@@ -72,4 +72,30 @@ export async function openApp(page, prepare = () => {}, { origin, device } = {})
     const { file, prepared } = await prepareDatabase(prepare, device);
     await openWithDatabase(page, file, origin);
     return prepared;
+}
+
+/** Leaves the app, and opens a copy of its database in Node, to see what it really stored. */
+export async function openStoredCopy(page) {
+    await page.goto(new URL(NOT_THE_APP, page.url()).href);
+    const files = await page.evaluate(
+        async ([pool, headerBytes]) => {
+            const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool);
+            const found = [];
+            for await (const handle of folder.values()) {
+                const file = await handle.getFile();
+                const [, suffix] =
+                    (await file.slice(0, headerBytes).text()).match(/\.db(-wal|)\0/) ?? [];
+                const reader = new FileReader();
+                reader.readAsDataURL(file.slice(headerBytes));
+                await new Promise((resolve) => (reader.onload = resolve));
+                if (suffix !== undefined)
+                    found.push({ suffix, base64: reader.result.split(",")[1] ?? "" });
+            }
+            return found;
+        },
+        [POOL, HEADER_BYTES],
+    );
+    const file = scratchFile();
+    for (const { suffix, base64 } of files) writeFileSync(file + suffix, base64, "base64");
+    return openTestApp({ file });
 }

@@ -1,4 +1,4 @@
-import { addTeam, inventPlayers, kickOff, runPlays } from "@/testing/testApp";
+import { addTeam, inventPlayers, kickOff, runPlays } from "./testApp";
 
 const idsOf = (players) => players.map(({ id }) => id);
 

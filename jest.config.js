@@ -1,6 +1,6 @@
 const common = {
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-    modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/server"],
+    modulePathIgnorePatterns: ["<rootDir>/dist"],
 };
 
 const SHIPS_AS_SOURCE =

@@ -20,6 +20,7 @@ async function snapWith(page, jerseys) {
 }
 
 test("SNAP", async ({ page }) => {
+    await page.addInitScript(() => (document.ariaNotify = (words) => (window.spoken = words)));
     await openSmallGame(page);
     await expect(button(page, "SNAP")).toBeDisabled();
     await expect(page.getByText("Mark players on field.")).toBeVisible();
@@ -28,7 +29,7 @@ test("SNAP", async ({ page }) => {
     await snapWith(page, ["00", "2"]);
     await expectBoard(page, { playsRun: 1, stillShort: 3, onField: 2 });
     await expect(tile(page, "00")).toHaveAccessibleName("00 Avery Stone, on field, needs 7");
-    await expect(page.getByTestId("announcement")).toHaveText(
+    expect(await page.evaluate(() => window.spoken)).toBe(
         "Play #1 counted for 2 players. 3 still short.",
     );
 

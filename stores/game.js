@@ -91,6 +91,8 @@ export function createGameStore(dependencies) {
                 const game = await loadGame(database, gameId);
                 if (!game) throw new Refusal("That game is not on this device.");
                 await teams.getState().loadSquad(game.teamId);
+                // The link may have tapped the outgoing game while this one loaded.
+                await requireAllSaved();
                 // A second call may have opened it meanwhile, and taps may have followed.
                 if (get().game?.id === gameId) return;
                 show(game);
@@ -112,6 +114,7 @@ export function createGameStore(dependencies) {
                     ...insertGame(planned),
                     ...updateGame(planned, game),
                 ]);
+                await requireAllSaved();
                 show(game);
                 return game.id;
             },

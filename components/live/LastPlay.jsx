@@ -3,14 +3,17 @@ import { View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import Label from "@/components/base/Label";
+import { useLook } from "@/components/base/theme";
 import { clockSince, snappedTwice } from "@/rules/game/liveWording";
 import { lastCountedPlay } from "@/rules/game/tally";
 import { counted } from "@/rules/wording";
 import { useComparison, useGame } from "@/stores/hooks";
 
-const LINE = { size: 14, maxScale: 1.2, numberOfLines: 1 };
+const ROOMY = { size: 14, maxScale: 1.2, numberOfLines: 1 };
+const CRAMPED = { size: 12, maxScale: 1, numberOfLines: 2 };
+const ROOMY_WIDTH = 190;
 
-function HowLongAgo() {
+function HowLongAgo({ line }) {
     const play = useGame((state) => lastCountedPlay(state.game.plays));
     const [now, setNow] = useState(() => Date.now());
     useEffect(() => {
@@ -18,7 +21,7 @@ function HowLongAgo() {
         return () => clearInterval(timer);
     }, []);
     return (
-        <Label kind="strong" {...LINE}>
+        <Label kind="strong" {...line}>
             {play ? `Last: #${play.number} · ${clockSince(play.at, now)} ago` : "No plays yet"}
         </Label>
     );
@@ -33,14 +36,14 @@ function fieldNote({ game, field }, side) {
     return length > 0 ? "Tap SNAP on each play" : "Tap who is on the field";
 }
 
-function Remark({ side }) {
+function Remark({ side, line }) {
     const twice = useGame(({ game }) => snappedTwice(game.plays) && game.plays.length);
     const note = useGame((state) => fieldNote(state, side));
     const progress = useComparison((state) => state.progress);
     if (twice)
-        return <Label kind="strong" tone="error" {...LINE}>{`Tapped twice? Undo #${twice}`}</Label>;
+        return <Label kind="strong" tone="error" {...line}>{`Tapped twice? Undo #${twice}`}</Label>;
     return (
-        <Label tone="onSurfaceVariant" {...LINE}>
+        <Label tone="onSurfaceVariant" {...line}>
             {progress ?? note}
         </Label>
     );
@@ -48,10 +51,18 @@ function Remark({ side }) {
 
 /** Tells the counter whether the play that they just watched has been tapped. */
 export default function LastPlay({ side }) {
+    const roomyWidth = ROOMY_WIDTH * Math.min(useLook().textScale, ROOMY.maxScale);
+    const [line, setLine] = useState(ROOMY);
     return (
-        <View testID="last-play" style={layout.fill}>
-            <HowLongAgo />
-            <Remark side={side} />
+        <View
+            testID="last-play"
+            onLayout={({ nativeEvent }) =>
+                setLine(nativeEvent.layout.width < roomyWidth ? CRAMPED : ROOMY)
+            }
+            style={layout.fill}
+        >
+            <HowLongAgo line={line} />
+            <Remark side={side} line={line} />
         </View>
     );
 }

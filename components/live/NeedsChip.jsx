@@ -10,12 +10,16 @@ import { schemeStyles } from "@/components/base/theme";
 import useNeedsEntry from "./useNeedsEntry";
 
 /** One of the three neediest players, in the closed drawer. */
-export default function NeedsChip({ side, player, needs }) {
+export default function NeedsChip({ side, player, needs, disabled }) {
     const styles = useStyles();
     const { onField, tappable } = useNeedsEntry(side, player, needs);
     const tone = onField ? "onPrimaryContainer" : "onSurface";
     return (
-        <Tappable {...tappable} style={[styles.chip, onField && styles.onField]}>
+        <Tappable
+            {...tappable}
+            disabled={disabled}
+            style={[styles.chip, onField && styles.onField]}
+        >
             <View style={styles.who}>
                 <Label kind="jersey" size={22} maxScale={1} tone={onField ? tone : "jersey"}>
                     {player.jersey}

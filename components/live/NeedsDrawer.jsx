@@ -61,7 +61,7 @@ export default function NeedsDrawer({ side, gap, children }) {
 
     function letGo(endsOpen) {
         setOpen(endsOpen);
-        // A browser ends a drag with a click, which must not count as a tap on the handle.
+        // A browser ends a drag with a click, which must not count as a tap on what was dragged.
         setTimeout(() => setDragging(false));
     }
 
@@ -76,7 +76,7 @@ export default function NeedsDrawer({ side, gap, children }) {
             scheduleOnRN(letGo, heading > (CLOSED_HEIGHT + fullHeight) / 2);
         });
     const slide = useAnimatedStyle(() => ({ height: height.get() }));
-    const showsList = open || dragging;
+    const Head = open ? NeedsSummary : NeediestThree;
 
     return (
         <View
@@ -94,7 +94,8 @@ export default function NeedsDrawer({ side, gap, children }) {
                         <Tappable
                             aria-label="Needs Plays"
                             aria-expanded={open}
-                            onPress={() => dragging || setOpen(!open)}
+                            disabled={dragging}
+                            onPress={() => setOpen(!open)}
                             style={styles.handle}
                         >
                             <Label kind="section" size={15} maxScale={1}>
@@ -102,10 +103,10 @@ export default function NeedsDrawer({ side, gap, children }) {
                             </Label>
                             <Icon name={open ? "chevron-down" : "chevron-up"} size={20} />
                         </Tappable>
-                        {showsList ? <NeedsSummary side={side} /> : <NeediestThree side={side} />}
+                        <Head side={side} disabled={dragging} />
                     </View>
                 </GestureDetector>
-                {showsList && <NeedsList side={side} />}
+                {(open || dragging) && <NeedsList side={side} />}
             </Animated.View>
         </View>
     );

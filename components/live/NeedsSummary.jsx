@@ -8,7 +8,7 @@ import { quarterName } from "@/rules/wording";
 import { useGame, useStores } from "@/stores/hooks";
 
 /** Beside the list's title: how many are short and, in the second half, the offer to put them on. */
-export default function NeedsSummary({ side }) {
+export default function NeedsSummary({ side, disabled }) {
     const stores = useStores();
     const count = useGame((state) => state.short[side].length);
     const quarter = useGame((state) => state.game.quarter);
@@ -49,6 +49,7 @@ export default function NeedsSummary({ side }) {
                 <Button
                     label={count > fullSide ? `Put top ${fullSide} on` : "Put them on"}
                     maxScale={1}
+                    disabled={disabled}
                     onPress={putThemOn}
                 />
             )}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import FormField from "@/components/base/FormField";
+
+// The keyboard stays up from the first player to the last. The browser reads `blurOnSubmit`.
+const ONWARD = { returnKeyType: "next", submitBehavior: "submit", blurOnSubmit: false };
+const NAME = { ...ONWARD, autoCapitalize: "words", autoCorrect: false };
+
+/** A player's fields, in which the return key leads on, and from the last to `onDone`. */
+export default function NextPlayerFields({ form: { control, setFocus }, onDone }) {
+    return (
+        <>
+            <View style={[layout.wrap, styles.line]}>
+                <FormField
+                    control={control}
+                    name="jersey"
+                    label="Jersey number"
+                    inputMode="numeric"
+                    autoFocus
+                    onSubmitEditing={() => setFocus("firstName")}
+                    style={styles.jersey}
+                    {...ONWARD}
+                />
+                <FormField
+                    control={control}
+                    name="firstName"
+                    label="First name"
+                    onSubmitEditing={() => setFocus("lastName")}
+                    style={styles.name}
+                    {...NAME}
+                />
+            </View>
+            <FormField
+                control={control}
+                name="lastName"
+                label="Last name (optional)"
+                onSubmitEditing={onDone}
+                {...NAME}
+            />
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { alignItems: "flex-start" },
+    jersey: { flexGrow: 1, flexBasis: 110 },
+    name: { flexGrow: 4, flexBasis: 150 },
+});

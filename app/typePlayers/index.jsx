@@ -1,0 +1,69 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import Button from "@/components/base/Button";
+import Heading from "@/components/base/Heading";
+import IconButton from "@/components/base/IconButton";
+import Panel from "@/components/base/Panel";
+import Screen from "@/components/base/Screen";
+import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
+import NumberAndName from "@/components/imports/NumberAndName";
+import { fullName } from "@/rules/players";
+import { counted } from "@/rules/wording";
+
+import NextPlayerFields from "./NextPlayerFields";
+import useTypedPlayers from "./useTypedPlayers";
+
+export default function TypePlayers({ navigation, route }) {
+    const { teamId } = route.params;
+    const { players, form, add, remove, finish } = useTypedPlayers();
+    // Once the review is in front, it is the one to ask before anything is discarded.
+    useLeaveGuard(useIsFocused() && (players.length > 0 || form.isDirty));
+
+    async function review() {
+        const rows = await finish();
+        if (rows) navigation.navigate("ImportReview", { teamId, rows, typed: true });
+    }
+
+    return (
+        <Screen
+            title="Type players"
+            footer={
+                <View style={layout.row}>
+                    <Button
+                        label="Next player"
+                        maxScale={1.4}
+                        onPress={add}
+                        style={styles.action}
+                    />
+                    <Button
+                        label="Review"
+                        kind="go"
+                        maxScale={1.4}
+                        onPress={review}
+                        style={styles.action}
+                    />
+                </View>
+            }
+        >
+            <NextPlayerFields form={form} onDone={add} />
+            {players.length > 0 && <Heading>{counted(players.length, "player")} so far</Heading>}
+            {[...players].reverse().map((player, index) => (
+                <Panel key={players.length - index} style={[layout.row, styles.typed]}>
+                    <NumberAndName player={player} />
+                    <IconButton
+                        icon="close"
+                        label={`Remove ${player.jersey} ${fullName(player)}`}
+                        onPress={() => remove(player)}
+                    />
+                </Panel>
+            ))}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    action: { flex: 1, minHeight: 56 },
+    typed: { paddingVertical: 2, paddingRight: 2 },
+});

@@ -1,0 +1,1 @@
+export { parseRoster } from "./parseRoster";

@@ -1,0 +1,63 @@
+import { nextPlayNumber } from "../game/plays";
+import { jerseyList } from "./wording";
+
+const REASON = "To match the other phone";
+
+function correction({ ours, theirs, teams }, game) {
+    const steps = teams.map(({ side, onlyOurs, onlyTheirs }) => {
+        const step = (verb, ids) =>
+            ids.length > 0 ? `${verb} ${jerseyList(game, side, ids)}` : [];
+        const both = [step("add", onlyTheirs), step("take off", onlyOurs)].flat();
+        return `${game.rosters[side].name}: ${both.join(" and ")}.`;
+    });
+    const marks = Object.fromEntries(teams.map(({ side }) => [side, theirs.marks[side]]));
+    return {
+        label: "Correct my play",
+        question: `Correct your play #${ours.number} to match theirs?`,
+        effect: steps.join(" "),
+        done: `Play #${ours.number} corrected.`,
+        action: "correct",
+        details: { number: ours.number, marks, reason: REASON },
+    };
+}
+
+const recall = ({ ours, theirs }) => ({
+    label: "Recall my play",
+    question: `Recall your play #${ours.number}?`,
+    effect: "Each player in it loses one play. It stays in the record, marked as recalled.",
+    done: `Play #${ours.number} recalled.`,
+    action: "recall",
+    details: { number: ours.number, reason: theirs?.recallReason ?? REASON },
+});
+
+const recount = ({ ours }) => ({
+    label: "Count my play again",
+    question: `Count your play #${ours.number} again?`,
+    effect: "Each player in it gets the play back.",
+    done: `Play #${ours.number} counts again.`,
+    action: "recount",
+    details: { number: ours.number, reason: REASON },
+});
+
+function addition({ theirs, after, theirTime }, game) {
+    const number = nextPlayNumber(game);
+    const place = after > 0 ? `after your play #${after}` : "before your first play";
+    return {
+        label: "Add the play I missed",
+        question: `Add their play #${theirs.number} to your count?`,
+        effect: `It becomes your play #${number}, with the players they marked, and is placed ${place}.`,
+        done: `Play #${number} added.`,
+        action: "addMissed",
+        details: { marks: theirs.marks, addedAfter: after, placedAt: theirTime, reason: REASON },
+    };
+}
+
+/**
+ * The change to this phone's record that would end a difference: the game store's `action` and its
+ * `details`, with the words to offer it, to ask first and to report it.
+ */
+export function remedyFor(difference, game) {
+    if (difference.kind === "marks") return correction(difference, game);
+    if (difference.countedBy === "ours") return recall(difference);
+    return difference.ours ? recount(difference) : addition(difference, game);
+}

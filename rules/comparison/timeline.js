@@ -1,0 +1,82 @@
+import { isCounted } from "../game/tally";
+
+/** How long one phone may be ahead of the other before that is a difference. */
+export const WAIT_MS = 30_000;
+
+// No two plays are snapped this close together.
+const REPEAT_MS = 5_000;
+
+/** Whether two taps are further apart than the wait. An added play may have no time. */
+export const farApart = (a, b) => a.at !== null && b.at !== null && Math.abs(a.at - b.at) > WAIT_MS;
+
+export const wasAdded = (play) => play.addedAfter !== null;
+
+/** An added play has the last number, but belongs after the play that it followed. */
+function inOrderPlayed(plays) {
+    const ordered = plays.filter((play) => !wasAdded(play));
+    for (const play of plays.filter(wasAdded)) {
+        const goesFirst = (other) =>
+            other && wasAdded(other) && other.placedAt <= (play.placedAt ?? Infinity);
+        let index = ordered.findIndex(({ number }) => number === play.addedAfter) + 1;
+        while (goesFirst(ordered[index])) index += 1;
+        ordered.splice(index, 0, play);
+    }
+    return ordered;
+}
+
+/**
+ * One phone's record as taps in the order played, with `shift` added to its times.
+ *
+ * A tap is `{ play, at, nextAt, fresh, early, repeat, place }`. It is `fresh` while its wait runs,
+ * `early` if it came before the other phone started, and a `repeat` if it came hard on the last one.
+ * `place` is how many counted taps come before it.
+ */
+export function timelineOf({ plays, fresh, shift, otherStartedAt }) {
+    const counted = [];
+    const recalled = [];
+    for (const play of inOrderPlayed(plays)) {
+        const time = wasAdded(play) ? play.placedAt : play.at;
+        const at = time === null ? null : time + shift;
+        const last = counted.at(-1);
+        const tap = {
+            play,
+            at,
+            nextAt: null,
+            fresh: fresh.has(play.number),
+            early: at !== null && at < otherStartedAt,
+            repeat: !wasAdded(play) && at - (last?.at ?? -Infinity) < REPEAT_MS,
+            place: counted.length,
+        };
+        if (last && isCounted(play)) last.nextAt = at;
+        (isCounted(play) ? counted : recalled).push(tap);
+    }
+    return { counted, recalled };
+}
+
+const mayBeOnePlay = (a, b) => a.play.number === b.play.number || !farApart(a, b);
+
+/** Adds `unshared` to both timelines: by place, the recalls that the other phone did not make too. */
+export function withUnsharedRecalls(first, second) {
+    const left = new Set(second.recalled);
+    const takePartner = (tap, fits) => {
+        for (const other of left) if (fits(tap, other)) return left.delete(other);
+        return false;
+    };
+    const firstAlone = first.recalled
+        .filter((tap) => !takePartner(tap, (a, b) => a.repeat === b.repeat && !farApart(a, b)))
+        .filter((tap) => !takePartner(tap, (a, b) => a.play.number === b.play.number));
+
+    function byPlace(taps) {
+        const places = [];
+        for (const tap of taps) (places[tap.place] ??= []).push(tap);
+        return places;
+    }
+    return [
+        { ...first, unshared: byPlace(firstAlone) },
+        { ...second, unshared: byPlace(left) },
+    ];
+}
+
+/** The plays recalled at `place` of the `other` timeline that could be the counted `tap`. */
+export const recalledTwins = (tap, other, place) =>
+    other.unshared[place]?.filter((recalled) => mayBeOnePlay(tap, recalled)) ?? [];

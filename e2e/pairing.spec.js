@@ -160,7 +160,7 @@ test("a dropped link is explained on both phones, and mends", async ({ page }) =
     for (const phone of [host, guest]) await expectAccessible(phone);
 
     await field(guest, "Host address").fill("127.0.0.1:1");
-    await button(guest, "Use this address").click();
+    await button(guest, "Try again").click();
     network.discovery = false;
     network.restore();
     await field(guest, "Host address").fill(address);

@@ -7,13 +7,13 @@ import { usePairing } from "@/stores/hooks";
 import HotspotSteps from "./HotspotSteps";
 import PairingFrame from "./PairingFrame";
 
-export default function Choosing({ startButton }) {
+export default function Choosing({ startAlone }) {
     const host = usePairing((state) => state.host);
     const search = usePairing((state) => state.search);
     const attempt = useAttempt();
 
     return (
-        <PairingFrame footer={startButton}>
+        <PairingFrame>
             <Label>
                 Put both phones on the same Wi-Fi. One hosts and the other joins. No internet is
                 needed.
@@ -32,6 +32,7 @@ export default function Choosing({ startButton }) {
                 aria-label="Join"
                 onPress={() => attempt(search(), "The search could not start")}
             />
+            {startAlone}
             <HotspotSteps />
             <Note icon="shield-account-outline">
                 The other phone gets jerseys, first names with last initials, who is playing, and

@@ -14,7 +14,6 @@ import { usePairing } from "@/stores/hooks";
 import AddressField from "./AddressField";
 import HotspotSteps from "./HotspotSteps";
 import PairingFrame from "./PairingFrame";
-import Waiting from "./Waiting";
 
 /** A host picked from the list comes with its `name` and `address`; otherwise both are typed. */
 export default function CodeForm({ name, address, onCancel }) {
@@ -24,12 +23,16 @@ export default function CodeForm({ name, address, onCancel }) {
     const dialling = task === "dialling";
     const trouble = form.problem ?? PROBLEMS[problem];
 
-    const footer = dialling ? (
-        <Waiting words="Connecting…" onCancel={search} />
-    ) : (
+    // The two buttons keep their places, so that a second tap on Pair can't land on Cancel.
+    const footer = (
         <View style={layout.row}>
-            <SheetButton label="Cancel" onPress={() => attempt(onCancel())} />
-            <SheetButton label="Pair" kind="go" onPress={form.submit} />
+            <SheetButton label="Cancel" onPress={() => attempt(dialling ? search() : onCancel())} />
+            <SheetButton
+                label={dialling ? "Connecting…" : "Pair"}
+                kind="go"
+                disabled={dialling}
+                onPress={form.submit}
+            />
         </View>
     );
 

@@ -6,22 +6,19 @@ import { usePairing } from "@/stores/hooks";
 
 import PairingFrame from "./PairingFrame";
 
-export default function Denied({ startButton }) {
+export default function Denied({ startAlone }) {
     const retry = usePairing((state) => state.retry);
     const attempt = useAttempt();
     return (
         <PairingFrame
             problemInline
             footer={
-                <>
-                    <Button
-                        label="Open Settings"
-                        kind="go"
-                        maxScale={1.4}
-                        onPress={() => attempt(openSettings(), "Settings could not be opened")}
-                    />
-                    {startButton}
-                </>
+                <Button
+                    label="Open Settings"
+                    kind="go"
+                    maxScale={1.4}
+                    onPress={() => attempt(openSettings(), "Settings could not be opened")}
+                />
             }
         >
             <EmptyState
@@ -31,6 +28,7 @@ export default function Denied({ startButton }) {
             >
                 <Button label="Try again" onPress={() => attempt(retry(), "That did not work")} />
             </EmptyState>
+            {startAlone}
         </PairingFrame>
     );
 }

@@ -8,20 +8,13 @@ import HotspotSteps from "./HotspotSteps";
 import PairingFrame from "./PairingFrame";
 import Waiting from "./Waiting";
 
-export default function Hosting({ startButton }) {
-    const { code, paused, address, onWifi, cancel } = usePairing((state) => state);
+export default function Hosting({ startAlone }) {
+    const { code, paused, address, onWifi } = usePairing((state) => state);
     const teamName = useGame((state) => state.game.rosters.ours.name);
     const words = onWifi ? "Waiting for the other phone…" : "Waiting for Wi-Fi…";
 
     return (
-        <PairingFrame
-            footer={
-                <>
-                    <Waiting words={words} onCancel={cancel} />
-                    {startButton}
-                </>
-            }
-        >
+        <PairingFrame footer={<Waiting words={words} />}>
             {!onWifi && (
                 <Note problem icon="wifi-off">
                     This phone is not on Wi-Fi. Connect it to a network or to the other phone’s
@@ -42,7 +35,7 @@ export default function Hosting({ startButton }) {
                     </HostAddress>
                 </>
             ) : null}
-            {!startButton && (
+            {startAlone || (
                 <Note>You can go back and count. This phone keeps waiting meanwhile.</Note>
             )}
             <HotspotSteps />

@@ -6,7 +6,7 @@ import CodeForm from "./CodeForm";
 import NearbyHosts from "./NearbyHosts";
 
 /** `chosen` is a nearby host's `{ name, address }`, or has an empty address to be typed. */
-export default function Joining({ startButton }) {
+export default function Joining({ startAlone }) {
     const search = usePairing((state) => state.search);
     const [chosen, setChosen] = useState(null);
 
@@ -15,6 +15,6 @@ export default function Joining({ startButton }) {
         await search();
     }
 
-    if (!chosen) return <NearbyHosts startButton={startButton} onChoose={setChosen} />;
+    if (!chosen) return <NearbyHosts startAlone={startAlone} onChoose={setChosen} />;
     return <CodeForm {...chosen} onCancel={backToList} />;
 }

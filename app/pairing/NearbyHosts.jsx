@@ -1,7 +1,6 @@
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 
-import Button from "@/components/base/Button";
 import Heading from "@/components/base/Heading";
 import Label from "@/components/base/Label";
 import ListRow from "@/components/base/ListRow";
@@ -20,8 +19,8 @@ const NOBODY_FOUND =
     "or type its address." +
     (Platform.OS === "ios" ? " Local Network must be on for Play Counter in Settings." : "");
 
-export default function NearbyHosts({ startButton, onChoose }) {
-    const { nearby, onWifi, cancel } = usePairing((state) => state);
+export default function NearbyHosts({ startAlone, onChoose }) {
+    const { nearby, onWifi } = usePairing((state) => state);
     const hosts = nearby.filter(({ pairingId }) => pairingId === null);
     const [waitedLong, setWaitedLong] = useState(false);
     useEffect(() => {
@@ -30,14 +29,7 @@ export default function NearbyHosts({ startButton, onChoose }) {
     }, []);
 
     return (
-        <PairingFrame
-            footer={
-                <>
-                    <Waiting words="Looking for hosts…" onCancel={cancel} />
-                    {startButton}
-                </>
-            }
-        >
+        <PairingFrame footer={<Waiting words="Looking for hosts…" />}>
             <Heading>Hosts nearby</Heading>
             {hosts.map((host) => (
                 <ListRow
@@ -59,11 +51,14 @@ export default function NearbyHosts({ startButton, onChoose }) {
                     This phone is not on Wi-Fi. That is fine only if it is the hotspot.
                 </Note>
             )}
-            <Button
-                label="Type the address"
+            <ListRow
+                title="Type the address"
+                detail="If the host is not listed"
+                aria-label="Type the address"
                 icon="keyboard-outline"
                 onPress={() => onChoose({ address: "" })}
             />
+            {startAlone}
             <HotspotSteps />
         </PairingFrame>
     );

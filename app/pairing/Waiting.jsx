@@ -5,9 +5,11 @@ import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
 import { useAttempt } from "@/components/dialogs/hooks";
+import { usePairing } from "@/stores/hooks";
 
-/** A wait, in words, and the way out of it. `onCancel` returns a promise. */
-export default function Waiting({ words, onCancel }) {
+/** A wait for the other phone, in words, and the way out of it. */
+export default function Waiting({ words }) {
+    const cancel = usePairing((state) => state.cancel);
     const attempt = useAttempt();
     return (
         <View style={[layout.row, styles.row]}>
@@ -18,7 +20,7 @@ export default function Waiting({ words, onCancel }) {
             <Button
                 label="Cancel"
                 maxScale={1.4}
-                onPress={() => attempt(onCancel(), "That could not be cancelled")}
+                onPress={() => attempt(cancel(), "That could not be cancelled")}
             />
         </View>
     );

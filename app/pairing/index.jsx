@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import Button from "@/components/base/Button";
+import ListRow from "@/components/base/ListRow";
 import OpenGame from "@/components/base/OpenGame";
 import { useGame, usePairing } from "@/stores/hooks";
 
@@ -9,6 +9,7 @@ import Denied from "./Denied";
 import Hosting from "./Hosting";
 import Joining from "./Joining";
 import Linked from "./Linked";
+import ReadyToStart from "./ReadyToStart";
 import useWayOut from "./useWayOut";
 
 function Steps({ gameId }) {
@@ -20,20 +21,22 @@ function Steps({ gameId }) {
     const start = useWayOut(gameId, { inSetup, isPaired });
     useEffect(() => () => leave(gameId), [leave, gameId]);
 
-    const startButton = inSetup && (
-        <Button
-            label={isPaired ? "Start" : "Start without pairing"}
-            kind={isPaired ? "go" : "plain"}
-            maxScale={1.4}
+    const startAlone = inSetup && (
+        <ListRow
+            icon="whistle-outline"
+            title="Start without pairing"
+            detail="Count now, and pair later from the game"
+            aria-label="Start without pairing"
             onPress={start}
         />
     );
 
-    if (denied) return <Denied startButton={startButton} />;
-    if (isPaired) return <Linked startButton={startButton} />;
-    if (task === "hosting") return <Hosting startButton={startButton} />;
-    if (task) return <Joining startButton={startButton} />;
-    return <Choosing startButton={startButton} />;
+    if (isPaired && inSetup) return <ReadyToStart onStart={start} />;
+    if (denied) return <Denied startAlone={startAlone} />;
+    if (isPaired) return <Linked />;
+    if (task === "hosting") return <Hosting startAlone={startAlone} />;
+    if (task) return <Joining startAlone={startAlone} />;
+    return <Choosing startAlone={startAlone} />;
 }
 
 export default function Pairing({ route }) {

@@ -1,4 +1,4 @@
-import { addressText, hostsAmong } from "./addresses";
+import { hostsAmong } from "./addresses";
 import { PROTOCOL_VERSION } from "./limits";
 import { hello } from "./messages";
 import { Breach } from "./problems";
@@ -116,7 +116,6 @@ export function startGuest(link) {
 
         view: () => ({
             task: target ? "dialling" : "searching",
-            address: ledger.pairing && addressText(target ?? ledger.pairing),
             nearby,
         }),
 

@@ -1,3 +1,4 @@
+import { addressText } from "./addresses";
 import { startGuest } from "./guest";
 import { startHost } from "./host";
 import { openLedger } from "./ledger";
@@ -113,13 +114,14 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         search: () => become(startGuest).hangUp(),
         join: (address, code) => become(startGuest).call(address, code),
         cancel,
+        isFinal: ledger.isFinal,
         wake,
         stop,
         gameChanged: ledger.refresh,
 
         resumeIfRecent() {
-            const { state, startedAt } = currentGame();
-            if (ledger.pairing && (state === "live" || now() - startedAt < LINKED_FOR_MS)) resume();
+            const { state, createdAt } = currentGame();
+            if (ledger.pairing && (state === "live" || now() - createdAt < LINKED_FOR_MS)) resume();
         },
 
         /** Tries again now. A paired guest may give the host's new address. */
@@ -133,6 +135,7 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         view: () => ({
             pairing: ledger.pairing,
             peer: ledger.peer,
+            address: ledger.pairing?.host ? addressText(ledger.pairing) : null,
             onWifi: ownAddress !== null,
             denied: denied && !session,
             problem,

@@ -1,11 +1,11 @@
 import { isCounted } from "@/rules/game/tally";
-import { fullName, isAvailable } from "@/rules/players";
+import { isAvailable } from "@/rules/players";
 
 /** A surname typed into the first-name field is cut to its initial too. */
-function shortName(player) {
-    const [firstName, ...others] = fullName(player).split(" ");
-    const [initial] = player.lastName ?? others.at(-1) ?? "";
-    return { firstName, lastName: initial ? `${initial}.` : null };
+function shortName({ firstName, lastName }) {
+    const [first, ...others] = lastName ? [firstName, lastName] : firstName.split(" ");
+    const [initial] = others.at(-1) ?? "";
+    return { firstName: first, lastName: initial ? `${initial}.` : null };
 }
 
 /** The link is not encrypted, so this is all that the other phone learns of a team. */

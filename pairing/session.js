@@ -89,8 +89,10 @@ export function startSession({ wire, welcome, ledger, now, timers, onChange, onE
     function onMessage(message) {
         if (message.kind === "beat") onBeat(message.payload);
         if (message.type === "hello") return;
+        const followsGap = message.seq > peerSent + 1;
         peerSent = Math.max(peerSent, message.seq);
         ledger.receive(message);
+        if (followsGap) onChange();
     }
 
     return {

@@ -159,7 +159,7 @@ export function createPairingStore(dependencies) {
             const link = await loadedLink();
             if (current.game.state === "locked")
                 throw new Refusal("A locked game can't be paired.");
-            if (link.view().peer.seq > 0) throw new Refusal("This game is already paired.");
+            if (link.isFinal()) throw new Refusal("This game is already paired.");
             if (link.view().pairing) await link.cancel();
             return link;
         }

@@ -23,7 +23,9 @@ const CALM = { joinedWifi: true, onlyByWifi: false, hangs: false, chunkBytes: 16
  */
 export const radio = { ...CALM, crashes: [], dials: [] };
 
-const emit = (event, id, details) => DeviceEventEmitter.emit(event, { id, ...details });
+// Looked up now, since a socket may still report after Jest has unloaded React Native.
+const events = DeviceEventEmitter;
+const emit = (event, id, details) => events.emit(event, { id, ...details });
 const later = (event, id, details) => setImmediate(() => emit(event, id, details));
 
 function find(registry, id, call) {

@@ -1,1 +1,3 @@
-export default {};
+import Review from "../review";
+
+export default { Review };

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
@@ -8,7 +8,8 @@ import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
-import { announce } from "@/device/announce";
+import { useAnnouncement } from "@/components/base/useAnnouncement";
+import { counted } from "@/rules/wording";
 import { useComparison } from "@/stores/hooks";
 
 // Any narrower, and the word "Review" would push the play's number out of sight.
@@ -22,16 +23,15 @@ export default function MismatchBanner({ gameId, style }) {
     const [roomy, setRoomy] = useState(true);
 
     const words = banner && `${banner.title}. ${banner.detail}`;
-    useEffect(() => {
-        if (words) announce(words);
-    }, [words]);
+    useAnnouncement(words);
 
     if (!banner) return null;
+    const others = banner.more > 0 ? ` And ${counted(banner.more, "other difference")}.` : "";
     const line = { tone: "onErrorContainer", numberOfLines: 1, maxScale: roomy ? 1.1 : 1 };
     return (
         <Tappable
             testID="mismatch-banner"
-            aria-label={`${words}. Review`}
+            aria-label={`${words}.${others} Review`}
             onPress={() => navigation.navigate("Review", { gameId })}
             onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOM_FOR_BUTTON)}
             style={[styles.banner, !roomy && styles.tight, style]}
@@ -39,17 +39,24 @@ export default function MismatchBanner({ gameId, style }) {
             <Icon name="alert-octagon" size={roomy ? 22 : 16} tone="onErrorContainer" />
             <View style={layout.fill}>
                 <Label kind="strong" size={roomy ? 15 : 13} {...line}>
-                    {banner.title}
+                    {roomy ? banner.title : banner.shortTitle}
                 </Label>
                 <Label size={roomy ? 14 : 13} {...line}>
                     {banner.detail}
                 </Label>
             </View>
-            {roomy && (
-                <View style={styles.review}>
-                    <Label kind="strong" size={15} tone="errorContainer" maxScale={1}>
-                        Review
-                    </Label>
+            {(roomy || banner.more > 0) && (
+                <View style={[styles.review, !roomy && styles.count]}>
+                    {roomy && (
+                        <Label kind="strong" size={15} tone="errorContainer" maxScale={1}>
+                            Review
+                        </Label>
+                    )}
+                    {banner.more > 0 && (
+                        <Label kind="strong" size={12} tone="errorContainer" maxScale={1}>
+                            {roomy ? `+${banner.more} more` : `+${banner.more}`}
+                        </Label>
+                    )}
                 </View>
             )}
         </Tappable>
@@ -73,11 +80,13 @@ const useStyles = schemeStyles((colors) =>
         },
         tight: { gap: 4, paddingLeft: 5 },
         review: {
+            alignItems: "center",
             justifyContent: "center",
             height: TARGET - 8,
             paddingHorizontal: 10,
             borderRadius: RADIUS - 3,
             backgroundColor: colors.onErrorContainer,
         },
+        count: { paddingHorizontal: 5 },
     }),
 );

@@ -96,7 +96,7 @@ export function align(first, second) {
     if (inStep) return inOrder;
 
     const fitted = bestFit(first, second, 0);
-    const lag = fitted.every(isPair) ? 0 : usualLag(fitted);
+    const lag = leftoversAreFresh(fitted) ? 0 : usualLag(fitted);
     const refitted = lag === 0 ? fitted : bestFit(first, second, lag);
     return withMisplacedPaired(withoutDoubtfulSlips(refitted));
 }

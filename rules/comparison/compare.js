@@ -1,8 +1,9 @@
 import { SIDES } from "../game/setup";
-import { playsNeeded, tallyPlays } from "../game/tally";
+import { tallyPlays } from "../game/tally";
 import { align } from "./align";
 import { bothMarked, missingFrom, playersApart } from "./marks";
-import { timelineOf, withUnsharedRecalls } from "./timeline";
+import { mayBeUndone, timelineOf, timeOf, withUnsharedRecalls } from "./timeline";
+import { isShortOn } from "./totals";
 
 export const otherSide = (side) => (side === "ours" ? "theirs" : "ours");
 
@@ -42,16 +43,21 @@ function teamsThatDiffer(ours, theirs, sides) {
 
 export const headCountDiffers = ({ onlyOurs, onlyTheirs }) => onlyOurs.length !== onlyTheirs.length;
 
+export const sidesInQuestionFirst = ({ teams }) => [
+    ...new Set([...teams.map(({ side }) => side), ...SIDES]),
+];
+
 function touchesShortPlayer({ side, onlyOurs, onlyTheirs }, rosters, tallies) {
-    const { players = [], minPlays } = rosters[side] ?? {};
     const isShort = (player) =>
-        SIDES.some((phone) => playsNeeded(player, minPlays, tallies[phone].counts[side]) > 0);
+        SIDES.some((phone) => isShortOn(tallies[phone], side, rosters[side], player));
     const inQuestion = new Set([...onlyOurs, ...onlyTheirs]);
-    return players.some((player) => inQuestion.has(player.id) && isShort(player));
+    return rosters[side].players.some((player) => inQuestion.has(player.id) && isShort(player));
 }
 
 function marksDifference({ ours, theirs }, { rosters, tallies, sides, unsteadyFrom }) {
     const teams = teamsThatDiffer(ours.play, theirs.play, sides);
+    const mayBeNextLineup =
+        !teams.some(headCountDiffers) && (mayBeUndone(ours, theirs) || mayBeUndone(theirs, ours));
     return {
         kind: "marks",
         ours: ours.play,
@@ -59,7 +65,10 @@ function marksDifference({ ours, theirs }, { rosters, tallies, sides, unsteadyFr
         countedBy: null,
         teams: [...teams.filter(headCountDiffers), ...teams.filter((t) => !headCountDiffers(t))],
         loud: teams.some((t) => headCountDiffers(t) || touchesShortPlayer(t, rosters, tallies)),
-        waiting: ours.place >= unsteadyFrom.ours || theirs.place >= unsteadyFrom.theirs,
+        waiting:
+            mayBeNextLineup ||
+            ours.place >= unsteadyFrom.ours ||
+            theirs.place >= unsteadyFrom.theirs,
     };
 }
 
@@ -121,7 +130,8 @@ export function compareRecords(records, earlier) {
         if (ours && theirs) pairs.push({ ours: ours.play, theirs: theirs.play });
         if (!ours || !theirs || playersApart(ours.play, theirs.play) > 0) {
             const found = (ours && theirs ? marksDifference : loneDifference)(row, context);
-            differences.push({ ...found, after, theirTime: theirs?.at ?? null });
+            const theirTime = found.theirs && timeOf(found.theirs, records.clockOffset);
+            differences.push({ ...found, after, theirTime });
         }
         after = ours?.play.number ?? after;
     }

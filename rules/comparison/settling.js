@@ -13,6 +13,7 @@ function correction({ ours, theirs, teams }, game) {
     const marks = Object.fromEntries(teams.map(({ side }) => [side, theirs.marks[side]]));
     return {
         label: "Correct my play",
+        verb: "Correct it",
         question: `Correct your play #${ours.number} to match theirs?`,
         effect: steps.join(" "),
         done: `Play #${ours.number} corrected.`,
@@ -23,6 +24,7 @@ function correction({ ours, theirs, teams }, game) {
 
 const recall = ({ ours, theirs }) => ({
     label: "Recall my play",
+    verb: "Recall it",
     question: `Recall your play #${ours.number}?`,
     effect: "Each player in it loses one play. It stays in the record, marked as recalled.",
     done: `Play #${ours.number} recalled.`,
@@ -32,6 +34,7 @@ const recall = ({ ours, theirs }) => ({
 
 const recount = ({ ours }) => ({
     label: "Count my play again",
+    verb: "Count it",
     question: `Count your play #${ours.number} again?`,
     effect: "Each player in it gets the play back.",
     done: `Play #${ours.number} counts again.`,
@@ -44,6 +47,7 @@ function addition({ theirs, after, theirTime }, game) {
     const place = after > 0 ? `after your play #${after}` : "before your first play";
     return {
         label: "Add the play I missed",
+        verb: "Add it",
         question: `Add their play #${theirs.number} to your count?`,
         effect: `It becomes your play #${number}, with the players they marked, and is placed ${place}.`,
         done: `Play #${number} added.`,

@@ -1,15 +1,23 @@
 import { isCounted } from "../game/tally";
+import { playersApart } from "./marks";
 
 /** How long one phone may be ahead of the other before that is a difference. */
 export const WAIT_MS = 30_000;
 
 // No two plays are snapped this close together.
 const REPEAT_MS = 5_000;
+const REAL_GAP_MS = 10_000;
 
 /** Whether two taps are further apart than the wait. An added play may have no time. */
 export const farApart = (a, b) => a.at !== null && b.at !== null && Math.abs(a.at - b.at) > WAIT_MS;
 
 export const wasAdded = (play) => play.addedAfter !== null;
+
+/** When a play happened, plus `shift`. Null for one that was added without a time. */
+export function timeOf(play, shift) {
+    const time = wasAdded(play) ? play.placedAt : play.at;
+    return time === null ? null : time + shift;
+}
 
 /** An added play has the last number, but belongs after the play that it followed. */
 function inOrderPlayed(plays) {
@@ -27,7 +35,7 @@ function inOrderPlayed(plays) {
 /**
  * One phone's record as taps in the order played, with `shift` added to its times.
  *
- * A tap is `{ play, at, nextAt, fresh, early, repeat, place }`. It is `fresh` while its wait runs,
+ * A tap is `{ play, at, nextAt, fresh, early, repeat, previous, place }`. It is `fresh` while its wait runs,
  * `early` if it came before the other phone started, and a `repeat` if it came hard on the last one.
  * `place` is how many counted taps come before it.
  */
@@ -35,8 +43,7 @@ export function timelineOf({ plays, fresh, shift, otherStartedAt }) {
     const counted = [];
     const recalled = [];
     for (const play of inOrderPlayed(plays)) {
-        const time = wasAdded(play) ? play.placedAt : play.at;
-        const at = time === null ? null : time + shift;
+        const at = timeOf(play, shift);
         const last = counted.at(-1);
         const tap = {
             play,
@@ -45,12 +52,24 @@ export function timelineOf({ plays, fresh, shift, otherStartedAt }) {
             fresh: fresh.has(play.number),
             early: at !== null && at < otherStartedAt,
             repeat: !wasAdded(play) && at - (last?.at ?? -Infinity) < REPEAT_MS,
+            previous: last ?? null,
             place: counted.length,
         };
         if (last && isCounted(play)) last.nextAt = at;
         (isCounted(play) ? counted : recalled).push(tap);
     }
     return { counted, recalled };
+}
+
+/** Whether `tap` looks like a double tap that is about to be undone, and `other` like a real play. */
+export function mayBeUndone(tap, other) {
+    const tookItsTime = ({ at, previous }) => previous !== null && at - previous.at >= REAL_GAP_MS;
+    return (
+        tap.fresh &&
+        tap.repeat &&
+        playersApart(tap.play, tap.previous.play) === 0 &&
+        (tookItsTime(tap.previous) || tookItsTime(other))
+    );
 }
 
 const mayBeOnePlay = (a, b) => a.play.number === b.play.number || !farApart(a, b);

@@ -1,6 +1,6 @@
 import { jerseysOf } from "../players";
 import { counted } from "../wording";
-import { headCountDiffers } from "./compare";
+import { headCountDiffers, otherSide } from "./compare";
 
 /** Screens speak to the user. The summary and the PDF are read by others too. */
 const ON_SCREEN = { ours: "you", theirs: "they" };
@@ -41,7 +41,7 @@ export function detailOf(difference, game, who = ON_SCREEN) {
     if (kind === "marks")
         return teams.map((team) => teamDetail(team, difference, game, who)).join("; ");
 
-    const other = countedBy === "ours" ? "theirs" : "ours";
+    const other = otherSide(countedBy);
     const counter = who[countedBy];
     if (kind === "lone") return capitalised(`${counter} counted it, ${who[other]} did not`);
     if (kind === "early") return capitalised(`${counter} counted it before ${who[other]} started`);

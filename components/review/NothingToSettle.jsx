@@ -1,0 +1,10 @@
+import { ActivityIndicator } from "react-native-paper";
+
+import EmptyState from "@/components/base/EmptyState";
+import { useComparison } from "@/stores/hooks";
+
+export default function NothingToSettle() {
+    const line = useComparison((state) => state.verdict?.line);
+    if (!line) return <ActivityIndicator aria-label="Loading" />;
+    return <EmptyState icon="check-circle-outline" title="Nothing to settle" message={line} />;
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from "react-native";
+
+import { GAP } from "@/assets/styles/measures";
+import Button from "@/components/base/Button";
+import Label from "@/components/base/Label";
+import { useAttempt, useDialogs, useNotify } from "@/components/dialogs/hooks";
+import CorrectPlaySheet from "@/components/record/CorrectPlaySheet";
+import { remedyFor } from "@/rules/comparison/settling";
+import { useComparison, useGame } from "@/stores/hooks";
+
+import useKeepCount from "./useKeepCount";
+
+const MAX_SCALE = 1.3;
+
+/** The ways to settle one difference. Each changes only this phone, and asks first. */
+export default function SettleButtons({ difference, onSettled }) {
+    const game = useGame((state) => state.game);
+    const reopen = useGame((state) => state.reopen);
+    const settle = useComparison((state) => state.settle);
+    const { confirm, openSheet } = useDialogs();
+    const attempt = useAttempt();
+    const notify = useNotify();
+    const keepCount = useKeepCount(onSettled);
+    const remedy = remedyFor(difference, game);
+    const live = game.state === "live";
+
+    async function applyRemedy() {
+        const { question: title, effect: message, verb: confirmLabel } = remedy;
+        if (!(await confirm({ title, message, confirmLabel }))) return;
+        if (!(await attempt(settle(difference.key)))) return;
+        notify(remedy.done);
+        onSettled([difference.key]);
+    }
+
+    return (
+        <>
+            {!live && (
+                <Label kind="small" tone="onSurfaceVariant" maxScale={MAX_SCALE}>
+                    This game has ended. Reopen it to change your count.
+                </Label>
+            )}
+            <Button
+                kind="go"
+                label={live ? remedy.label : "Reopen"}
+                maxScale={MAX_SCALE}
+                onPress={live ? applyRemedy : () => attempt(reopen())}
+            />
+            <View style={styles.others}>
+                {live && difference.kind === "marks" && (
+                    <Button
+                        label="Pick players"
+                        maxScale={MAX_SCALE}
+                        onPress={() =>
+                            openSheet(CorrectPlaySheet, { number: difference.ours.number })
+                        }
+                        style={styles.other}
+                    />
+                )}
+                {difference.standing !== "kept" && (
+                    <Button
+                        label="Keep my count"
+                        maxScale={MAX_SCALE}
+                        onPress={() => keepCount([difference])}
+                        style={styles.other}
+                    />
+                )}
+            </View>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    others: { flexDirection: "row", gap: GAP },
+    other: { flex: 1 },
+});

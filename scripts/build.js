@@ -4,18 +4,17 @@ const path = require("node:path");
 const { expo, ROOT } = require("./expo");
 const { checkPhoneBundle } = require("./native/phoneBundle");
 const { copyOcrFiles } = require("./ocrFiles");
-const { PREVIEW_ENV } = require("./preview/suggestionBox");
 
 const WEB_FOLDER = path.join(ROOT, "dist", "web");
 const WEB_PAGE = path.join(WEB_FOLDER, "index.html");
 const NOT_SOURCE = /^(\..*|node_modules|dist|docs|e2e|server|test-results|testing|ios|android)$/;
 
-const exportTo = (platform, flags = [], env = {}) =>
-    expo(["export", "--platform", platform, "--output-dir", `dist/${platform}`, ...flags], { env });
+const exportTo = (platform, flags = []) =>
+    expo(["export", "--platform", platform, "--output-dir", `dist/${platform}`, ...flags]);
 
 function buildWeb() {
     const startedAt = new Date();
-    exportTo("web", [], PREVIEW_ENV);
+    exportTo("web");
     copyOcrFiles(WEB_FOLDER);
     // An edit made during the export must still count as newer.
     utimesSync(WEB_PAGE, startedAt, startedAt);

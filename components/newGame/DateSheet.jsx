@@ -17,10 +17,11 @@ const YEARS_AROUND = 2;
 // Paper's own glyphs reach a screen reader as pictures without a name.
 const OUR_ICONS = { icon: ({ name, size }) => <Icon name={name} size={size} /> };
 
-// The calendar sets its days in Paper's smallest type, which sunlight washes out.
-function withLargerType(theme) {
+// The calendar sets its days in small type and its month in grey, which sunlight washes out.
+function forSunlight(theme) {
     const large = { fontFamily: "BodyBold", fontWeight: "400", fontSize: 17, lineHeight: 22 };
-    return { ...theme, fonts: { ...theme.fonts, bodySmall: large, titleSmall: large } };
+    const colors = { ...theme.colors, onSurfaceVariant: theme.colors.onSurface };
+    return { ...theme, colors, fonts: { ...theme.fonts, bodySmall: large, titleSmall: large } };
 }
 
 export default function DateSheet({ day, onPick, onClose }) {
@@ -39,7 +40,7 @@ export default function DateSheet({ day, onPick, onClose }) {
             actions={<SheetButton label="Cancel" onPress={onClose} />}
         >
             <View testID="calendar" style={styles.calendar}>
-                <PaperProvider theme={withLargerType(theme)} settings={OUR_ICONS}>
+                <PaperProvider theme={forSunlight(theme)} settings={OUR_ICONS}>
                     <Calendar
                         locale="en"
                         mode="single"

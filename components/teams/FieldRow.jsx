@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useLook } from "@/components/base/theme";
 
-const NARROWEST = 136;
+const NARROWEST = 156;
 
 /** Short fields side by side, or one under another when the text is too large for that. */
 export default function FieldRow({ children }) {

@@ -99,6 +99,7 @@ test("a paired game goes to Pairing, and is no game until it starts", async ({ p
     await button(page, "Start").click();
     await expect(page.getByRole("button", { name: /^Host/ })).toBeVisible();
     await button(page, "Back").click();
+    await button(page, "Discard").click();
     await expect(page.getByRole("img", { name: "Games: 0" })).toBeVisible();
 });
 

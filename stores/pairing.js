@@ -26,9 +26,10 @@ const UNLINKED = {
     problem: null,
 };
 
-function stateOf({ pairing, peer: record, connected, ...view }, gameId, earlierPeer) {
+function stateOf({ pairing, peer: record, connected, ...view }, game, earlierPeer) {
+    const { roster } = record;
     const peer = {
-        gameId,
+        gameId: game.id,
         plays: record.plays,
         startedAt: pairing?.peerStartedAt ?? null,
         ended: pairing?.peerEnded ?? false,
@@ -41,6 +42,7 @@ function stateOf({ pairing, peer: record, connected, ...view }, gameId, earlierP
             role: pairing.role,
             clockOffset: pairing.clockOffset,
         }),
+        caughtUp: Boolean(view.caughtUp && roster && holdsRoster(game.rosters.theirs, roster)),
         peer: shallow(peer, earlierPeer) ? earlierPeer : peer,
     };
 }
@@ -87,21 +89,21 @@ export function createPairingStore(dependencies) {
         // The open paired game, its link once loaded, and the last roster handed to the game store.
         let current = null;
 
+        // Also on loading, which makes up for a crash between storing a roster and using it.
+        function offerRoster(open, roster) {
+            if (roster === open.offered) return;
+            const isFirst = open.offered === null;
+            open.offered = roster;
+            if (isFirst && holdsRoster(open.game.rosters.theirs, roster)) return;
+            gameStore.getState().setOpponentRoster({ roster });
+        }
+
         function publish(open) {
             if (open !== current || !open.link) return;
             const view = open.link.view();
-            const { roster } = view.peer;
-            const hasRoster = roster !== null && holdsRoster(open.game.rosters.theirs, roster);
-            const state = stateOf(view, open.game.id, get().peer);
-            state.caughtUp &&= hasRoster;
+            const state = stateOf(view, open.game, get().peer);
             if (Object.keys(state).some((name) => state[name] !== get()[name])) set(state);
-
-            // Also on loading, which makes up for a crash between storing a roster and using it.
-            if (roster === open.offered) return;
-            open.offered = roster;
-            const settled = gameStore.getState().latest.rosters.theirs === open.game.rosters.theirs;
-            if (roster && !(hasRoster && settled))
-                gameStore.getState().setOpponentRoster({ roster });
+            offerRoster(open, view.peer.roster);
         }
 
         async function load(open) {
@@ -157,8 +159,7 @@ export function createPairingStore(dependencies) {
 
         async function linkToPair() {
             const link = await loadedLink();
-            if (current.game.state === "locked")
-                throw new Refusal("A locked game can't be paired.");
+            if (current.game.state === "locked") throw new Refusal("This game is locked.");
             if (link.isFinal()) throw new Refusal("This game is already paired.");
             if (link.view().pairing) await link.cancel();
             return link;
@@ -190,7 +191,7 @@ export function createPairingStore(dependencies) {
             leave(gameId) {
                 if (current?.game.id !== gameId || !current.link) return;
                 if (current.game.state === "setup") current.link.stop();
-                else if (get().task === "searching") current.link.cancel().catch(() => {});
+                else if (get().task !== "hosting") current.link.cancel().catch(() => {});
                 publish(current);
             },
 

@@ -305,6 +305,35 @@ test("cancelling or leaving before Start takes the host off the air", async () =
     expect(games_started).toBe(0);
 });
 
+test("in a started game, leaving the screen ends a search but not the hosting", async () => {
+    phones = await twoPhones();
+    const { host, guest } = phones;
+    await phones.invite();
+    await guest.pairing().search();
+    for (const phone of [host, guest]) {
+        await phone.game().start();
+        phone.pairing().leave(phone.gameId);
+    }
+    expect([host.pairing().task, guest.pairing().task]).toEqual(["hosting", null]);
+    await host.game().end();
+    await host.game().lock();
+    expect(host.pairing().task).toBeNull();
+    await expect(host.pairing().host()).rejects.toThrow("locked");
+});
+
+test("a pairing that can't be saved is reported, and the next try works", async () => {
+    phones = await twoPhones();
+    const { host, guest, clock } = phones;
+    const invitation = await phones.invite();
+    failNextWrite(guest, "pairings");
+    await guest.pairing().join(invitation);
+    await clock.advance(10_000);
+    expect(guest.pairing()).toMatchObject({ link: "unpaired", problem: "storage" });
+    expect(host.game().game.rosters.theirs).toBeNull();
+    await guest.pairing().join(invitation);
+    await phones.synced();
+});
+
 test("opening a solo game ends the link, and stores no messages", async () => {
     phones = await pairedPhones();
     const { host, guest, clock } = phones;

@@ -9,12 +9,14 @@ import NetInfo from "@/device/netInfo";
 import { launchApp, pressButton } from "@/testing/launchApp";
 import { air } from "@/testing/nativeDiscovery";
 import { openPhone } from "@/testing/pairedApps";
+import { openSqlite } from "@/testing/sqliteConnection";
 import { addTeam } from "@/testing/testApp";
 import { realClock } from "@/testing/virtualClock";
 
 jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }));
 
 let other;
+let databaseFile;
 
 const setWifi = (ipAddress) =>
     NetInfo.fetch.mockResolvedValue({ type: "wifi", details: { ipAddress } });
@@ -33,7 +35,8 @@ beforeEach(async () => {
     setWifi("127.0.0.1");
     AppState.currentState = "active";
     other = await openPhone({ clock: realClock, localNetwork, team: { name: "Eagles" } });
-    const { user } = await launchApp((app) => addTeam(app));
+    const { user, file } = await launchApp((app) => addTeam(app));
+    databaseFile = file;
     await pressButton(/^Hawks/);
     await pressButton("New Game");
     await enter("Opponent", "Eagles");
@@ -85,6 +88,20 @@ test("a guest picks the host, mends a wrong code, and later sees the link drop a
     await screen.findByText("Connected to Eagles");
     await pressButton("Done");
     expect(await screen.findByRole("tab", { name: "Their roster" })).toBeOnTheScreen();
+});
+
+test("a paired game that may no longer start offers the upgrade, and stays paired", async () => {
+    const { code } = await otherHosts();
+    await pressButton("Join");
+    const sqlite = openSqlite(databaseFile);
+    sqlite.exec("UPDATE app_state SET games_started = 3");
+    sqlite.close();
+    await pressButton(/^Eagles/);
+    await enter("Code", code);
+    await pressButton("Pair");
+    await pressButton("Close");
+    expect(await screen.findByText("Paired with Eagles")).toBeOnTheScreen();
+    expect(screen.queryByTestId("snap")).toBeNull();
 });
 
 test("when nobody is found, the guest types the address", async () => {

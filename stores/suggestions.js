@@ -69,7 +69,7 @@ export function createSuggestionsStore({ database, services, settings }) {
             },
 
             async editDraft(edits) {
-                set({ draft: { ...get().draft, ...edits } });
+                set({ draft: { ...get().draft, ...edits }, postProblem: null });
                 await database.commit([saveDraft(get().draft)]);
             },
 

@@ -1,20 +1,19 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { GAP, MARGIN } from "@/assets/styles/measures";
 import Label from "@/components/base/Label";
 import { useLook } from "@/components/base/theme";
 
-const LEAST_HEIGHT_FOR_PICTURE = 560;
+const LEAST_HEIGHT_FOR_PICTURE = 400;
 
-export default function TourCard({ card, width, shown }) {
-    const screen = useWindowDimensions();
+export default function TourCard({ card, width, height, shown }) {
     const { textScale } = useLook();
-    const pictureWidth = Math.min(screen.width - 2 * MARGIN, screen.height * 0.44, 480);
+    const pictureWidth = Math.min(width - 2 * MARGIN, height * 0.6, 480);
     return (
-        <View aria-hidden={!shown} style={{ width }}>
+        <View aria-hidden={!shown} style={{ width, height }}>
             <ScrollView tabIndex={shown ? 0 : -1} contentContainerStyle={styles.card}>
-                {screen.height >= LEAST_HEIGHT_FOR_PICTURE * Math.min(textScale, 1.5) && (
+                {height >= LEAST_HEIGHT_FOR_PICTURE * Math.min(textScale, 1.5) && (
                     <View aria-hidden style={[styles.picture, { width: pictureWidth }]}>
                         <card.Picture width={pictureWidth} />
                     </View>

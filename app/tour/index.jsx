@@ -16,7 +16,7 @@ export default function Tour({ navigation }) {
     const finishTour = useSettings((state) => state.finishTour);
     const attempt = useAttempt();
     const pager = useRef(null);
-    const [width, setWidth] = useState(0);
+    const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
     const [shown, setShown] = useState(0);
     const isLast = shown === CARDS.length - 1;
 
@@ -52,7 +52,7 @@ export default function Tour({ navigation }) {
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={32}
                 onScroll={follow}
-                onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+                onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
                 onContentSizeChange={() => turnTo(shown)}
             >
                 {width > 0 &&
@@ -61,6 +61,7 @@ export default function Tour({ navigation }) {
                             key={card.title}
                             card={card}
                             width={width}
+                            height={height}
                             shown={index === shown}
                         />
                     ))}

@@ -1,3 +1,6 @@
+import { StyleSheet } from "react-native";
+
+import { GAP } from "@/assets/styles/measures";
 import Button from "@/components/base/Button";
 import EmptyState from "@/components/base/EmptyState";
 import Note from "@/components/base/Note";
@@ -50,7 +53,9 @@ function PlayLog() {
                 data={[...plays].reverse()}
                 keyExtractor={({ number }) => String(number)}
                 renderItem={({ item }) => <PlayRow game={game} play={item} onPress={openPlay} />}
-                ListHeaderComponent={plays.length > 0 ? <Note>{HINTS[state]}</Note> : null}
+                ListHeaderComponent={
+                    plays.length > 0 ? <Note style={styles.hint}>{HINTS[state]}</Note> : null
+                }
                 ListEmptyComponent={
                     <EmptyState
                         icon="football"
@@ -72,3 +77,7 @@ export default function PlayLogScreen({ route }) {
         </OpenGame>
     );
 }
+
+const styles = StyleSheet.create({
+    hint: { paddingBottom: GAP },
+});

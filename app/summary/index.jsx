@@ -39,7 +39,7 @@ function Summary() {
                 <IconButton
                     icon="format-list-numbered"
                     label="Play log"
-                    caption="Play log"
+                    caption="Log"
                     onPress={() => navigation.navigate("PlayLog", { gameId })}
                 />
             }

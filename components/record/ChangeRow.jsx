@@ -7,7 +7,9 @@ export default function ChangeRow({ change: { what, before, reason, time } }) {
     const details = [reason && `Reason: ${reason}`, before && `Before: ${before}`, time];
     return (
         <View accessible testID="change" style={styles.row}>
-            <Label>{what}</Label>
+            <Label kind="strong" size={15}>
+                {what}
+            </Label>
             <Label kind="small" tone="onSurfaceVariant">
                 {details.filter(Boolean).join("\n")}
             </Label>

@@ -1,5 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
+import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Heading from "@/components/base/Heading";
 import Label from "@/components/base/Label";
@@ -29,18 +31,26 @@ export default function PairedPanel({ gameId, report: { comparison, locked } }) 
                     {`And ${notes.length - MOST_NOTES} more, in Review and the exports.`}
                 </Label>
             )}
-            <Button
-                label="Review"
-                icon="compare-horizontal"
-                onPress={() => navigation.navigate("Review", { gameId })}
-            />
-            {link !== "connected" && !locked && (
+            <View style={layout.wrap}>
                 <Button
-                    label={link === "unpaired" ? "Pair phones" : "Reconnect"}
-                    icon="wifi"
-                    onPress={() => navigation.navigate("Pairing", { gameId })}
+                    label="Review"
+                    icon="compare-horizontal"
+                    onPress={() => navigation.navigate("Review", { gameId })}
+                    style={styles.button}
                 />
-            )}
+                {link !== "connected" && !locked && (
+                    <Button
+                        label={link === "unpaired" ? "Pair phones" : "Reconnect"}
+                        icon="wifi"
+                        onPress={() => navigation.navigate("Pairing", { gameId })}
+                        style={styles.button}
+                    />
+                )}
+            </View>
         </Panel>
     );
 }
+
+const styles = StyleSheet.create({
+    button: { flexGrow: 1, maxWidth: "100%" },
+});

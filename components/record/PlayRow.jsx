@@ -1,3 +1,7 @@
+import { View } from "react-native";
+
+import layout from "@/assets/styles/layout";
+import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import { describePlay } from "@/rules/report/plays";
 import { isCorrected } from "@/rules/report/trail";
@@ -21,13 +25,16 @@ export default function PlayRow({ game, play, onPress, testID = `play-${play.num
                 </Label>
             )}
             {jerseys.map((line, side) => (
-                <Label key={side} tone={recall ? "onSurfaceVariant" : "onSurface"}>
+                <Label key={side} size={15} tone={recall ? "onSurfaceVariant" : "onSurface"}>
                     {line}
                 </Label>
             ))}
-            <Label kind="small" tone="onSurfaceVariant">
-                {[...facts, recall && `Recalled at ${recall.time}`].filter(Boolean).join(" · ")}
-            </Label>
+            <View style={layout.row}>
+                <Label kind="small" tone="onSurfaceVariant" style={layout.fill}>
+                    {[...facts, recall && `Recalled at ${recall.time}`].filter(Boolean).join(" · ")}
+                </Label>
+                {onPress && <Icon name="pencil-outline" size={18} tone="onSurfaceVariant" />}
+            </View>
         </RecordRow>
     );
 }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { RADIUS } from "@/assets/styles/measures";
-import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
@@ -28,9 +27,6 @@ export default function RecordRow({ number, struck, onPress, children, ...rest }
                 </Label>
             </View>
             <View style={[layout.fill, styles.words]}>{children}</View>
-            {onPress && (
-                <Icon name="pencil-outline" tone="onSurfaceVariant" style={styles.pencil} />
-            )}
         </Row>
     );
 }
@@ -57,6 +53,5 @@ const useStyles = schemeStyles((colors) =>
         emptyPlate: { borderStyle: "dashed", backgroundColor: "transparent" },
         struck: { textDecorationLine: "line-through" },
         words: { justifyContent: "center", gap: 2 },
-        pencil: { alignSelf: "center" },
     }),
 );

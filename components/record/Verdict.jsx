@@ -14,7 +14,13 @@ export default function Verdict({ team: { side, shortCount, verdict } }) {
                 size={30}
                 tone={anyShort ? "error" : "primary"}
             />
-            <Label kind="strong" size={18} testID={`verdict-${side}`} style={layout.fill}>
+            <Label
+                kind="strong"
+                size={17}
+                maxScale={2}
+                testID={`verdict-${side}`}
+                style={layout.fill}
+            >
                 {verdict}
             </Label>
         </View>

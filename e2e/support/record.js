@@ -2,12 +2,20 @@ import { readFileSync } from "node:fs";
 
 import { expect } from "@playwright/test";
 
-import { button } from "./screen";
+import { button, sheetClosed } from "./screen";
 
 /** From the Teams screen, opens the summary of the only team's only game. */
 export async function openSummary(page) {
-    await page.getByRole("button", { name: /players/ }).click();
+    await page.getByRole("button", { name: /^Hawks,/ }).click();
     await page.getByRole("button", { name: /^vs / }).click();
+    await expect(button(page, "Export PDF")).toBeVisible();
+}
+
+/** From the live screen, ends the game and waits for its summary. */
+export async function endGame(page) {
+    await button(page, "End Game").click();
+    await button(page, "End game").click();
+    await sheetClosed(page);
     await expect(button(page, "Export PDF")).toBeVisible();
 }
 

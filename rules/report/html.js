@@ -1,8 +1,10 @@
 import { counted, dateName } from "../wording";
 import { fileStem } from "./fileName";
 import { markup } from "./markup";
-import { PRINT_STYLES } from "./printStyles";
+import { printStyles } from "./printStyles";
 import { printTable } from "./printTable";
+
+const TIME_WIDTH = 60;
 
 const heading = (title) => markup`<h2>${title}</h2>`;
 
@@ -12,10 +14,10 @@ const playersTable = (team, lead) =>
     printTable({
         lead,
         columns: [
-            { title: "No.", width: 25, figure: true },
-            { title: "Player", width: 105 },
-            { title: "Plays", width: 33, figure: true },
-            { title: "Minimum", width: 54 },
+            { title: "No.", width: 23, figure: true },
+            { title: "Player", width: 95 },
+            { title: "Plays", width: 31, figure: true },
+            { title: "Minimum", width: 52 },
             { title: "Play numbers" },
         ],
         rows: team.players.map(({ jersey, name, total, outcome, result, playNumbers }) => ({
@@ -36,10 +38,10 @@ const recalledTable = (recalled) =>
         lead: heading("Recalled plays (not counted)"),
         columns: [
             { title: "Play", width: 36 },
-            { title: "Reason", width: 130 },
+            { title: "Reason", width: 190 },
             { title: "Jerseys" },
-            { title: "Snapped", width: 105 },
-            { title: "Recalled", width: 105 },
+            { title: "Snapped", width: TIME_WIDTH },
+            { title: "Recalled", width: TIME_WIDTH },
         ],
         rows: recalled.map(({ number, recall, jerseys, time }) => ({
             cells: [
@@ -57,9 +59,9 @@ const changesTable = (changes) =>
         lead: heading("Corrections and changes"),
         columns: [
             { title: "Change" },
-            { title: "Before", width: 135 },
+            { title: "Before", width: 150 },
             { title: "Reason", width: 90 },
-            { title: "Time", width: 105 },
+            { title: "Time", width: TIME_WIDTH },
         ],
         rows: changes.map(({ what, before, reason, time }) => ({
             cells: [what, before, reason, time],
@@ -88,7 +90,7 @@ export function reportHtml(report) {
             <meta charset="utf-8">
             <meta name="viewport" content="width=device-width, initial-scale=1">
             <title>${fileStem(report)}</title>
-            <style>${PRINT_STYLES}</style>
+            <style>${printStyles(fileStem(report))}</style>
         </head>
         <body>
             <header>

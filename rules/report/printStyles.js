@@ -5,9 +5,20 @@ export const PAGE_MARGIN = 30;
 export const TABLE_WIDTH = 612 - 2 * PAGE_MARGIN;
 export const CELL = { fontSize: 8, lineHeight: 9, padding: 1.5, inset: 3 };
 
-// Black on white with no fills, so that nothing is lost on a photocopy or a fax.
-export const PRINT_STYLES = markup`
-    @page { size: letter; margin: ${PAGE_MARGIN}pt; }
+/**
+ * Black on white with no fills, so that nothing is lost on a photocopy. `stem`, the file's name,
+ * goes at the foot of each page, so that a loose sheet can be traced to its game.
+ */
+export const printStyles = (stem) => markup`
+    @page {
+        size: letter;
+        margin: ${PAGE_MARGIN}pt;
+        @bottom-center {
+            content: "${stem}, page " counter(page) " of " counter(pages);
+            font: 7pt Helvetica, Arial, sans-serif;
+            vertical-align: top;
+        }
+    }
     * { box-sizing: border-box; margin: 0; }
     body {
         font: 9pt/11pt Helvetica, Arial, sans-serif;
@@ -36,6 +47,6 @@ export const PRINT_STYLES = markup`
     tr { break-inside: avoid; }
     .figure { text-align: right; padding-right: 6pt; }
     .strong td { font-weight: bold; }
-    .signatures { display: flex; justify-content: space-between; break-inside: avoid; }
+    .signatures { display: flex; justify-content: space-between; break-before: avoid; break-inside: avoid; }
     .signatures p { width: 48%; margin-top: 28pt; border-top: 0.75pt solid; font-size: 8pt; }
 `;

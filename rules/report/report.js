@@ -34,12 +34,20 @@ function verdictOf(players, minPlays) {
             : `Every ${whom} met ${minimum}.${aside}`;
     }
     const jerseys = short.map(({ jersey }) => `#${jersey}`).join(", ");
-    const named = short.length <= MOST_NAMED ? `: ${jerseys}` : "";
+    const named = short.length <= MOST_NAMED ? ` (${jerseys})` : "";
     const verb = short.length === 1 ? "is" : "are";
     return `${counted(short.length, "player")} ${verb} short of ${minimum}${named}.${aside}`;
 }
 
-function teamReport(game, side, counts) {
+// In a paired game a team can go unmarked, as before pairing, and then looks shorter than it is.
+function gapIn(game, side, playsRun) {
+    const unmarked = game.plays.filter((play) => isCounted(play) && play.marks[side].length === 0);
+    if (unmarked.length === 0) return "";
+    return ` Not counted here on ${unmarked.length} of ${counted(playsRun, "play")}.`;
+}
+
+function teamReport(game, side, tally) {
+    const counts = tally.counts[side];
     const { name, minPlays, players: roster } = game.rosters[side];
     const playNumbers = playNumbersByPlayer(game, side);
     const players = roster.map((player) => ({
@@ -60,7 +68,7 @@ function teamReport(game, side, counts) {
         minPlays,
         players,
         shortCount: players.filter(({ outcome }) => outcome === "short").length,
-        verdict: verdictOf(players, minPlays),
+        verdict: verdictOf(players, minPlays) + gapIn(game, side, tally.playsRun),
     };
 }
 
@@ -72,14 +80,14 @@ function teamReport(game, side, counts) {
  * `{ line, notes }`, or null.
  */
 export function buildReport(game, comparison = null) {
-    const { playsRun, counts } = tallyPlays(game.plays);
+    const tally = tallyPlays(game.plays);
     return {
         team: game.rosters.ours.name,
         opponent: game.opponent,
         date: game.date,
         locked: game.state === "locked",
-        totalPlays: playsRun,
-        teams: sidesOf(game).map((side) => teamReport(game, side, counts[side])),
+        totalPlays: tally.playsRun,
+        teams: sidesOf(game).map((side) => teamReport(game, side, tally)),
         comparison,
         recalled: game.plays
             .filter((play) => !isCounted(play))

@@ -63,10 +63,10 @@ describe("the verdict", () => {
     test("names who is short, and never counts an excused player among them", async () => {
         await kickOff(app, teamId);
         await runPlays(app, [avery], 2);
-        expect(verdict()).toBe("2 players are short of the minimum of 2 plays: #2, #3.");
+        expect(verdict()).toBe("2 players are short of the minimum of 2 plays (#2, #3).");
         await injure(caleb);
         expect(verdict()).toBe(
-            "1 player is short of the minimum of 2 plays: #2. 1 player excused.",
+            "1 player is short of the minimum of 2 plays (#2). 1 player excused.",
         );
         await runPlays(app, [bo], 2);
         expect(verdict()).toBe(
@@ -149,6 +149,9 @@ test("a paired game reports both rosters and how the counts compared", async () 
     await taps.setField({ marks: { theirs: [first.id] } });
     await runPlays(app, [avery], 2);
     await taps.correct({ number: 3, marks: { theirs: [first.id, second.id] } });
+    expect(report().teams[1].verdict).toBe(
+        "1 player is short of the minimum of 2 plays (#2). Not counted here on 1 of 3 plays.",
+    );
     await taps.recall({ number: 1 });
 
     const paired = report({ line: "Checked only through #2.", notes: ["Jerseys differ on #2."] });

@@ -35,10 +35,10 @@ export default function Hosting({ startAlone }) {
                     </HostAddress>
                 </>
             ) : null}
+            <HotspotSteps />
             {startAlone || (
                 <Note>You can go back and count. This phone keeps waiting meanwhile.</Note>
             )}
-            <HotspotSteps />
         </PairingFrame>
     );
 }

@@ -58,8 +58,8 @@ export default function NearbyHosts({ startAlone, onChoose }) {
                 icon="keyboard-outline"
                 onPress={() => onChoose({ address: "" })}
             />
-            {startAlone}
             <HotspotSteps />
+            {startAlone}
         </PairingFrame>
     );
 }

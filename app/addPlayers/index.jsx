@@ -15,6 +15,24 @@ const SOURCES = [
         title: "Paste",
         detail: "From a message, a spreadsheet or a team app",
     },
+    {
+        route: "CameraScan",
+        icon: "camera-outline",
+        title: "Camera scan",
+        detail: "Photograph a printed roster",
+    },
+    {
+        route: "Screenshot",
+        icon: "image-outline",
+        title: "Screenshot",
+        detail: "Read a picture from your photos",
+    },
+    {
+        route: "LeagueWebsite",
+        icon: "web",
+        title: "League website",
+        detail: "Open the team's page and capture it",
+    },
 ];
 
 export default function AddPlayers({ navigation, route: { params } }) {

@@ -5,7 +5,7 @@ const NUMBER = "(?:#|number|num|nbr|no|nr)";
 
 // The first role that fits a heading is its role. A "count" is a column of other small numbers.
 const ROLES = Object.entries({
-    jersey: `${WHOSE}?(?:home )?(?:(?:jersey|uniform|uni) ?${NUMBER}?|shirt ?${NUMBER})|dorsal|camiseta`,
+    jersey: `(?:what is (?:your|the) )?${WHOSE}?(?:home |assigned |current )?(?:(?:jersey|uniform|uni) ?${NUMBER}?|shirt ?${NUMBER})|dorsal|camiseta`,
     number: `${WHOSE}?${NUMBER}|n°|n[uú]mero`,
     first: `${WHOSE}?(?:(?:first|given) ?(?:name)?|f ?name|forename)`,
     last: `${WHOSE}?(?:last ?(?:name)?|family name|l ?name|surname)|apellidos?`,

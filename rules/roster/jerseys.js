@@ -86,7 +86,12 @@ export function chooseJerseys(entries) {
         groups.get(line.key).push(line);
     }
     const choices = new Map([...groups].map(([key, group]) => [key, chooseColumn(group)]));
-    const usual = groups.get(commonest(headless.map(({ key }) => key)))?.[0];
+    const commonestCount = groups.get(commonest(headless.map(({ key }) => key)))?.length;
+    // The fullest shape that is not rare.
+    const [usual] = [...groups.values()]
+        .filter((group) => group.length * 3 > commonestCount)
+        .map(([line]) => line)
+        .sort((a, b) => b.numbers.length - a.numbers.length);
 
     function byNeighbours(line) {
         if (line.numbers.length >= usual.numbers.length) return choices.get(line.key);

@@ -3,6 +3,7 @@ import Papa from "papaparse";
 // A spreadsheet quotes a cell that holds a line break.
 const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){1,500}"(?=[,;\t]|$)/gm;
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const MARKUP = /<\/?(?:[abipu]|br|em|li|div|span|strong)(?: [^<>]{0,200})?\/?>|&nbsp;/gi;
 const SAYS_SOMETHING = /[\p{L}\p{N}#]/u;
 const NUMBER_CELL = /(?:^|,) ?"?#?\d{1,3}(?:\.0)?"? ?(?:,|$)/;
 
@@ -12,6 +13,7 @@ export function readLines(text) {
         .replaceAll("´", "’")
         .normalize("NFKC")
         .replace(INVISIBLE, "")
+        .replace(MARKUP, (tag) => (tag.startsWith("&") ? " " : ""))
         .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n")
         .replace(/[^\P{Cc}\t\n]/gu, " ")
         .replace(QUOTED_CELL, (cell) => cell.replaceAll("\n", " "))

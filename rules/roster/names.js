@@ -1,4 +1,4 @@
-import { isText, withoutAsides } from "./tokens";
+import { isNumber, isText, withoutAsides } from "./tokens";
 import { NEVER_IN_A_NAME, NO_NAME_ALONE, PARTICLES, SUFFIX } from "./vocabulary";
 
 const MAX_WORDS = 6;
@@ -35,22 +35,42 @@ export function namePair(tokens) {
     return [tokens[start], next && isText(next) && next.after !== "dash" ? next : undefined];
 }
 
+function nameParts(tokens, twoPartNames) {
+    const [one, other] = namePair(tokens);
+    const joined = other && (twoPartNames || isOneName(one)) && couldBeName(other.words);
+    return joined ? [one, other] : [one];
+}
+
+const inOrder = ({ words }, suffix) => nameOf(words.slice(0, 1), words.slice(1), suffix);
+
 /**
  * The name among a line's tokens, which hold at least one text. `twoPartNames` says that the
  * roster gives surnames apart, and `surnameFirst` that its header puts them first.
  */
 export function readName(tokens, { twoPartNames, surnameFirst }) {
-    const [one, other] = namePair(tokens);
-    const joined = other && (twoPartNames || isOneName(one)) && couldBeName(other.words);
-    const start = tokens.indexOf(one);
+    const [one, other] = nameParts(tokens, twoPartNames);
     const suffix = tokens
-        .slice(start + 1, tokens.indexOf(joined ? other : one) + 2)
+        .slice(tokens.indexOf(one) + 1, tokens.indexOf(other ?? one) + 2)
         .find(({ kind, after }) => kind === "suffix" && after !== "gap")?.words;
 
-    if (!joined) return nameOf(one.words.slice(0, 1), one.words.slice(1), suffix);
+    if (!other) return inOrder(one, suffix);
     return (surnameFirst ?? other.after === "comma")
         ? nameOf(other.words, one.words, suffix)
         : nameOf(one.words, other.words, suffix);
+}
+
+/** What else on a line reads like a name: a school or a parent, but perhaps another player. */
+export function otherNames(tokens, { twoPartNames }) {
+    const parts = nameParts(tokens, twoPartNames);
+    return tokens
+        .filter(
+            (token, at) =>
+                isText(token) &&
+                !parts.includes(token) &&
+                couldBeName(token.words) &&
+                (token.words.length > 1 || isNumber(tokens[at - 1])),
+        )
+        .map((token) => inOrder(token));
 }
 
 const wordsOf = (cell) => withoutAsides(cell).match(/[^\s,]+/g) ?? [];

@@ -1,62 +1,12 @@
 import { commonest } from "./commonest";
-import { headerOf, readHeader, roleOf } from "./header";
+import { readEntries } from "./entries";
 import { chooseJerseys } from "./jerseys";
-import { cellsOf, delimiterOf, readLines } from "./lines";
-import { couldBeName, isOneName, namePair, readName } from "./names";
+import { readLines } from "./lines";
+import { couldBeName, isOneName, namePair, otherNames, readName } from "./names";
 import { DOUBTS, rowOf } from "./rows";
 import { splitSideBySide } from "./sideBySide";
 import { joinStacked } from "./stacked";
-import { readTableRow } from "./table";
-import { isNumber, isText, tokensOf } from "./tokens";
-
-const MOST_STACKED_HEADINGS = 20;
-const YOUNGER_CLASS = /\b(?:so\.|fr\.|soph\b|sophomore|freshman)/i;
-const OLDER_CLASS = /\b(?:jr|sr|junior|senior)\b\.?(?! ?(?:jr|sr)\b)/i;
-
-/** On a roster that gives school years, "Jr." is one, unless the line has another. */
-function withoutClass(text) {
-    const isNameAlone = !/\d/.test(text) && text.trim().search(OLDER_CLASS) > 0;
-    return isNameAlone || YOUNGER_CLASS.test(text) ? text : text.replace(OLDER_CLASS, "So.");
-}
-
-function tokensOfLine(text) {
-    const delimiter = delimiterOf(text);
-    // "Jones, Sam, 12" is how people write a surname first; "Sam,Jones,12" is a spreadsheet's.
-    const isTyped = delimiter === "," && /^[^\d,]+, /.test(text);
-    return tokensOf(cellsOf(text, delimiter), isTyped ? "comma" : "cell");
-}
-
-/** The roles of the lines from `start` on that are each one heading. */
-function stackedRoles(lines, start) {
-    const roles = [];
-    for (const { text } of lines.slice(start, start + MOST_STACKED_HEADINGS)) {
-        const role = text.length < 40 && roleOf(text);
-        if (!role) break;
-        roles.push(role);
-    }
-    return roles;
-}
-
-/** Each line but the headers, as a table's finished `row` or as `tokens` still to be understood. */
-function readEntries(lines) {
-    const givesClasses = lines.some(({ text }) => YOUNGER_CLASS.test(text));
-    const entries = [];
-    let header;
-    for (let at = 0; at < lines.length; at += 1) {
-        const { text, afterBlank } = lines[at];
-        const roles = stackedRoles(lines, at);
-        const found = headerOf(roles) ?? readHeader(text);
-        if (found) {
-            header = found;
-            at += Math.max(0, roles.length - 1);
-            continue;
-        }
-        const row = header && readTableRow(text, header);
-        const tokens = row ? undefined : tokensOfLine(givesClasses ? withoutClass(text) : text);
-        entries.push({ row, tokens, header, afterBlank, source: text });
-    }
-    return entries;
-}
+import { isNumber, isText } from "./tokens";
 
 /** Drops a first column that says the same on every line, such as the team's name. */
 function withoutConstantColumn(entries) {
@@ -79,16 +29,61 @@ function isAdult(tokens) {
     return tokens.some(({ kind, words }, at) =>
         at < nameAt
             ? kind === "staff" || kind === "relative"
-            : kind === "staff" && (words.length < 3 || nameAt < 0),
+            : kind === "staff" && words.length < 3,
     );
 }
 
-/** Beside a table, text with no cells is the page around it: a menu, a score or a footer. */
-function isOutsideTable({ header, source, part, tokens }, tables) {
+function hasName({ tokens }) {
+    const words = tokens?.find(isText)?.words;
+    return Boolean(words) && couldBeName(words);
+}
+
+const hasFullName = ({ tokens }) => {
+    const [one, other] = namePair(tokens);
+    return Boolean(other) || one.words.length > 1;
+};
+
+const endsInBareNumber = ({ tokens }) =>
+    tokens.findIndex(isText) < tokens.findIndex(isNumber) && !tokens.some(({ marked }) => marked);
+
+/** What the text as a whole shows about its lines. `players` have both a name and a number. */
+function styleOf(entries, players) {
+    const pairs = players.map(({ tokens }) => namePair(tokens));
+    const fullyNamed = players.filter(hasFullName);
+    return {
+        tables: new Set(entries.filter(({ row }) => row?.include).map(({ header }) => header)),
+        twoPartNames:
+            pairs.filter(([one, other]) => other && isOneName(one)).length * 2 >= pairs.length,
+        scoresStandOut: fullyNamed.length > 1 && !fullyNamed.some(endsInBareNumber),
+    };
+}
+
+/** Whether a line is the page around the roster: a score such as "Hawks 21", a menu or a footer. */
+function isOutsideRoster(entry, { tables, scoresStandOut }) {
+    const { header, source, tokens } = entry;
+    if (scoresStandOut && endsInBareNumber(entry) && !hasFullName(entry)) return true;
     if (tables.size === 0 || tokens.some(({ marked }) => marked)) return false;
     if (!header) return true;
-    const isWide = tables.has(header) && header.roles.length > 2;
-    return isWide && !part && !source.includes(header.delimiter);
+    return tables.has(header) && header.roles.length > 2 && !source.includes(header.delimiter);
+}
+
+function rowsOf(entry, choice, style) {
+    const { row, tokens, source, header } = entry;
+    if (row) return [row];
+    if (!hasName(entry)) return [rowOf({ source })];
+
+    const surnameFirst = header?.surnameFirst;
+    const twoPartNames = style.twoPartNames || surnameFirst !== undefined;
+    const outside = choice && isOutsideRoster(entry, style) ? DOUBTS.outsideRoster : undefined;
+    return [
+        rowOf({
+            jersey: choice?.jersey,
+            name: readName(tokens, { twoPartNames, surnameFirst }),
+            source,
+            doubt: isAdult(tokens) ? DOUBTS.staff : (entry.doubt ?? choice?.doubt ?? outside),
+        }),
+        ...otherNames(tokens, { twoPartNames }).map((name) => rowOf({ name, source })),
+    ];
 }
 
 /**
@@ -99,33 +94,7 @@ export function parseRoster(text) {
     const entries = withoutConstantColumn(
         splitSideBySide(joinStacked(readEntries(readLines(text)))),
     );
-    const tables = new Set(entries.filter(({ row }) => row?.include).map(({ header }) => header));
-    const named = entries.filter(({ tokens }) => {
-        const words = tokens?.find(isText)?.words;
-        return words && couldBeName(words);
-    });
-    const jerseys = chooseJerseys(named.filter(({ isLeftover }) => !isLeftover));
-    const pairs = [...jerseys.keys()].map(({ tokens }) => namePair(tokens));
-    const twoPartNames =
-        pairs.filter(([one, other]) => other && isOneName(one)).length * 2 >= pairs.length;
-
-    function readEntry(entry) {
-        const { tokens, source, header } = entry;
-        const words = tokens.find(isText)?.words;
-        if (!words || !couldBeName(words)) return rowOf({ source });
-        const choice = jerseys.get(entry);
-        const surnameFirst = header?.surnameFirst;
-        const outside = choice && isOutsideTable(entry, tables) ? DOUBTS.outsideTable : undefined;
-        return rowOf({
-            jersey: choice?.jersey,
-            name: readName(tokens, {
-                twoPartNames: twoPartNames || surnameFirst !== undefined,
-                surnameFirst,
-            }),
-            source,
-            doubt: isAdult(tokens) ? DOUBTS.staff : (entry.doubt ?? choice?.doubt ?? outside),
-        });
-    }
-
-    return entries.map((entry) => entry.row ?? readEntry(entry));
+    const jerseys = chooseJerseys(entries.filter(hasName));
+    const style = styleOf(entries, [...jerseys.keys()]);
+    return entries.flatMap((entry) => rowsOf(entry, jerseys.get(entry), style));
 }

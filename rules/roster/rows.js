@@ -8,7 +8,7 @@ export const DOUBTS = {
     whichNumber: "This number may not be the jersey.",
     listNumber: "This may be a place in a list, not a jersey.",
     whoseNumber: "This number may belong to the name above or below.",
-    outsideTable: "This is not part of the roster's table.",
+    outsideRoster: "This is not laid out like the other players.",
     staff: "This looks like a coach or a parent.",
 };
 
@@ -19,11 +19,12 @@ export const DOUBTS = {
 export function rowOf({ jersey = "", name, source, doubt }) {
     const line = source.slice(0, LONGEST_SOURCE).replace(/\s+/g, " ").trim();
     if (!name) return { jersey, firstName: line, lastName: "", include: false, source: line };
+    const reason = doubt ?? (jersey ? undefined : DOUBTS.noNumber);
     return {
         jersey,
         ...name,
-        include: !doubt && playerInput.safeParse({ jersey, ...name }).success,
+        include: !reason && playerInput.safeParse({ jersey, ...name }).success,
         source: line,
-        doubt: doubt ?? (jersey ? undefined : DOUBTS.noNumber),
+        doubt: reason,
     };
 }

@@ -26,19 +26,10 @@ function repeatsOf({ tokens, header }) {
     );
 }
 
-/** A name after a later number may be a second player, so it gets a row of its own. */
-function withLeftover(entry) {
-    const { tokens } = entry;
-    const landmarks = landmarksOf(tokens);
-    const second = landmarks.filter((at) => isText(tokens[at]))[1];
-    if (second === undefined || entry.header) return [entry];
-    const numberAt = landmarks[landmarks.indexOf(second) - 1];
-    // In "Wes Archer 44 Yuri Petrov" and "Bring 2 bottles", the number is as close to what follows.
-    const isContested = landmarks.length === 3 && tokens[second].after === "space";
-    return [
-        isContested ? { ...entry, doubt: DOUBTS.whichNumber } : entry,
-        { ...entry, tokens: tokens.slice(numberAt), doubt: DOUBTS.whichNumber, isLeftover: true },
-    ];
+/** In "Wes Archer 44 Yuri Petrov" and "Bring 2 bottles", the number is as close to what follows. */
+function isContested({ tokens, header }) {
+    const [first, , third] = landmarksOf(tokens).map((at) => tokens[at]);
+    return !header && third && isText(first) && isText(third) && third.after === "space";
 }
 
 /** Gives each player of a line that holds several an entry of their own. */
@@ -54,7 +45,9 @@ export function splitSideBySide(entries) {
 
     return entries.flatMap((entry, at) => {
         if (!entry.tokens) return [entry];
-        if (!repeats[at] || secondIsDetail) return withLeftover(entry);
+        if (!repeats[at] || secondIsDetail) {
+            return [isContested(entry) ? { ...entry, doubt: DOUBTS.whichNumber } : entry];
+        }
         return repeats[at].map((tokens) => ({ ...entry, tokens }));
     });
 }

@@ -1,9 +1,11 @@
 import { cellsOf } from "./lines";
 import { couldBeName, isGarbled, nameFromColumns, readName } from "./names";
 import { DOUBTS, rowOf } from "./rows";
-import { isNumber, isText, tokensOf } from "./tokens";
+import { isText, tokensOf } from "./tokens";
 import { RELATIVE, STAFF } from "./vocabulary";
 
+// A spreadsheet keeps the zeros of 00 as '00 or ="00", and may write 12 as 12.0.
+const JERSEY_CELL = /^(?:no\.? ?|[#'="* ]{0,3})(\d{1,3})(?:\.0*)?["*]{0,2}$/i;
 const COACH_CELL = /^(?:(?:head|asst\.?|assistant|team) )?(?:coach|manager)$/i;
 
 function nameIn(cell) {
@@ -31,18 +33,13 @@ export function readTableRow(text, { roles, delimiter, jerseyAt }) {
         return rowOf({ source: text });
     }
 
-    const numbers =
+    const jersey =
         jerseyAt < 0
-            ? tokensOf(cells).filter(({ marked }) => marked)
-            : tokensOf([cells[jerseyAt]]).filter(isNumber);
+            ? tokensOf(cells).find(({ marked }) => marked)?.digits
+            : JERSEY_CELL.exec(cells[jerseyAt])?.[1];
     const isAdult =
         STAFF.test(`${cell("role")} ${cell("name")} ${cell("first")}`) ||
         RELATIVE.test(cell("role")) ||
         cells.some((value) => COACH_CELL.test(value));
-    return rowOf({
-        jersey: numbers[0]?.digits,
-        name,
-        source: text,
-        doubt: isAdult ? DOUBTS.staff : numbers.length > 1 ? DOUBTS.whichNumber : undefined,
-    });
+    return rowOf({ jersey, name, source: text, doubt: isAdult ? DOUBTS.staff : undefined });
 }

@@ -27,13 +27,16 @@ export const withoutAsides = (text) =>
     text.replace(ASIDE, (aside) => (/^\((?:head |asst\.? )?coach\)$/i.test(aside) ? ",coach" : ""));
 
 // "Sam T" may be an initial and "JUAN DE LA CRUZ" a name, but "Sam Jones T" ends in a position.
-function positionStart(words) {
-    const mixedCase = words.some((word) => word !== word.toUpperCase());
+function withoutPositions(all) {
+    const mixedCase = all.some((word) => word !== word.toUpperCase());
+    const leads =
+        mixedCase && all.length > 2 && /^(?:[CGTKPS]|DE|TE)$/.test(all[0]) && all[1].length > 1;
+    const words = leads ? all.slice(1) : all;
     const inCapitals = words.findIndex((word, at) => at > 0 && /^(?:DE|TE)$/.test(word));
-    if (mixedCase && inCapitals > 0) return inCapitals;
+    if (mixedCase && inCapitals > 0) return words.slice(0, inCapitals);
     let end = words.length;
     while (end > 2 && LOOSE_DETAIL.test(words[end - 1])) end -= 1;
-    return end;
+    return words.slice(0, end);
 }
 
 function kindOf(text) {
@@ -49,13 +52,14 @@ function readCell(cell, tokens, cellBreak) {
         .replace(OTHER_LABEL, CUT)
         .replace(JERSEY_LABEL, "#")
         .replace(/\.{2,}/g, " - ")
+        .replace(/ and (?=#?\d)/gi, ", ")
         .replace(DETAIL, CUT);
     let after = cellBreak;
     let words = [];
 
     function endText() {
         if (words.length === 0) return;
-        const kept = words.slice(0, positionStart(words));
+        const kept = withoutPositions(words);
         tokens.push({ kind: kindOf(kept.join(" ")), words: kept, after });
         if (kept.length < words.length) tokens.push({ kind: "detail" });
         words = [];

@@ -47,6 +47,7 @@ export const DETAIL = new RegExp(`${START}(?:${DETAILS.join("|")})${END}`, "giu"
 /** Positions and values that are also initials or parts of names. */
 export const LOOSE_DETAIL = new RegExp(
     `^(?:${either(`de te pr [cgtkps] center guard tackle safety corner end line offense defense
+        starters subs bench backups special_teams
         yes no true false active paid male female [mf] y[smlx]l? a[sml] xl tb[ad]`)})$`,
     "i",
 );

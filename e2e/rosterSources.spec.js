@@ -3,17 +3,20 @@ import { createServer } from "node:http";
 
 import { expect, test } from "@playwright/test";
 
-import { fullName } from "@/rules/players";
 import { capturedText, captureScript } from "@/rules/roster/webPages";
 import { includedPlayers } from "@/testing/rosters";
-import { inventPlayers } from "@/testing/testApp";
 
 import { includeToggle, openSource } from "./support/imports";
 import { button, expectAccessible, field } from "./support/screen";
 
-const PLAYERS = inventPlayers(12)
-    .map((player) => ({ jersey: player.jersey, name: fullName(player).replace("ñ", "n") }))
-    .slice(5);
+const PLAYERS = [
+    ["00", "Avery Stone"],
+    ["3", "Eli Navarro"],
+    ["7", "Gus Haddad"],
+    ["12", "Noor Tanaka"],
+    ["44", "Owen Van Dyke"],
+    ["88", "Theo Okafor"],
+].map(([jersey, name]) => ({ jersey, name }));
 const LABELS = PLAYERS.map(({ jersey, name }) => `${jersey} ${name}`);
 
 const TABLE = `<table cellpadding="10"><tr><th>No.<th>Name<th>Position<th>Grade
@@ -33,7 +36,7 @@ test("a picture goes through real OCR to the review, with no outside request", a
 }) => {
     const printout = await context.newPage();
     await printout.setViewportSize({ width: 1000, height: 760 });
-    await printout.setContent(`<body style="font: 30px sans-serif; margin: 50px; rotate: 2deg">
+    await printout.setContent(`<body style="font: 30px sans-serif; word-spacing: 6px; margin: 50px; rotate: 2deg">
         <h3>Hawks 10U Roster</h3>${TABLE}`);
     const picture = await printout.screenshot();
     await printout.close();

@@ -1,6 +1,6 @@
 import { runInNewContext } from "node:vm";
 
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { pressButton } from "@/testing/launchApp";
@@ -98,10 +98,9 @@ test("a page with no roster, or with too much text, says so", async () => {
 
 test("a page that never answers says so", async () => {
     await openPage();
-    const timers = jest.spyOn(globalThis, "setTimeout");
-    await pressButton("Capture");
-    const [giveUp] = timers.mock.calls.find(([, delay]) => delay === 10_000);
-    timers.mockRestore();
-    await act(async () => giveUp());
+    jest.useFakeTimers();
+    fireEvent.press(screen.getByRole("button", { name: "Capture" }));
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+    jest.useRealTimers();
     await screen.findByText(/^The page did not answer/);
 });

@@ -19,11 +19,11 @@ export default [
         steps: [
             "Open your team and tap **Add players**.",
             "Choose **Type**, **Paste**, **Camera scan**, **Screenshot** or **League website**.",
-            "Check every row in the review. Fix a number or name, or leave a row out.",
-            "Save the players. Nothing is saved before this.",
+            "Check every row on **Review players**. Tap a row to fix it, or untick it to leave it out.",
+            "Save the ticked players. Nothing is saved before this.",
         ],
         notes: [
-            "Two players cannot share a number. Both rows are flagged until you fix one or leave it out.",
+            "Two players cannot share a number. Both rows are flagged until you fix or untick one.",
             "For a scan, lay the sheet flat in good light and fill the frame. The text is read on this device.",
             "Only a league website needs the internet. If its roster is not picked up, take a screenshot of it and import that.",
         ],

@@ -1,8 +1,10 @@
+import { useController } from "react-hook-form";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
-import FormField from "@/components/base/FormField";
+import Note from "@/components/base/Note";
+import TextBox from "@/components/base/TextBox";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import { addressInput } from "@/rules/roster/webPages";
 
@@ -15,23 +17,31 @@ export default function AddressBar({ onOpen }) {
             onOpen(address);
         },
     });
+    const {
+        field,
+        fieldState: { error },
+    } = useController({ control, name: "address" });
     return (
-        <View style={[layout.row, styles.bar]}>
-            <FormField
-                control={control}
-                name="address"
-                label="Web address"
-                placeholder="myleague.org/hawks"
-                inputMode="url"
-                returnKeyType="go"
-                autoFocus
-                autoCapitalize="none"
-                autoCorrect={false}
-                onSubmitEditing={submit}
-                style={layout.fill}
-            />
-            <Button label="Open" maxScale={1.4} onPress={submit} style={styles.open} />
-        </View>
+        <>
+            <View style={[layout.row, styles.bar]}>
+                <TextBox
+                    value={field.value}
+                    onChangeText={field.onChange}
+                    aria-invalid={Boolean(error)}
+                    label="Web address"
+                    placeholder="myleague.org/hawks"
+                    inputMode="url"
+                    returnKeyType="go"
+                    autoFocus
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    onSubmitEditing={submit}
+                    style={layout.fill}
+                />
+                <Button label="Open" maxScale={1.4} onPress={submit} style={styles.open} />
+            </View>
+            {error ? <Note problem>{error.message}</Note> : null}
+        </>
     );
 }
 

@@ -6,7 +6,6 @@ import { ActivityIndicator } from "react-native-paper";
 import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import IconButton from "@/components/base/IconButton";
-import Note from "@/components/base/Note";
 import Panel from "@/components/base/Panel";
 import Screen, { screenContent } from "@/components/base/Screen";
 import ReadButton from "@/components/imports/ReadButton";
@@ -59,6 +58,7 @@ export default function PageReader({ title, teamId }) {
     return (
         <Screen
             title={title}
+            subtitle="Go to the team's roster, then tap Capture."
             scrolls={false}
             actions={
                 <>
@@ -115,9 +115,7 @@ export default function PageReader({ title, teamId }) {
                             renderError={() => <View />}
                         />
                     </Panel>
-                ) : (
-                    <Note>Open your league’s site, go to the team’s roster, then tap Capture.</Note>
-                )}
+                ) : null}
             </View>
         </Screen>
     );

@@ -45,7 +45,7 @@ export default function PastePlayers({ navigation, route }) {
             <TextBox
                 label="Roster text"
                 hint="A jersey number and a name for each player. Headings, positions and other columns can stay."
-                placeholder={"12 Sam Jones\n7 Lee Park"}
+                placeholder={"For example:\n12 Sam Jones\n7 Lee Park"}
                 multiline
                 autoFocus
                 autoCorrect={false}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import FormField from "@/components/base/FormField";
+import { useLook } from "@/components/base/theme";
 
 // The keyboard stays up from the first player to the last. The browser reads `blurOnSubmit`.
 const ONWARD = { returnKeyType: "next", submitBehavior: "submit", blurOnSubmit: false };
@@ -9,6 +10,8 @@ const NAME = { ...ONWARD, autoCapitalize: "words", autoCorrect: false };
 
 /** A player's fields, in which the return key leads on, and from the last to `onDone`. */
 export default function NextPlayerFields({ form: { control, setFocus }, onDone }) {
+    // At large text sizes the number and the first name no longer share a line.
+    const { textScale } = useLook();
     return (
         <>
             <View style={[layout.wrap, styles.line]}>
@@ -19,7 +22,7 @@ export default function NextPlayerFields({ form: { control, setFocus }, onDone }
                     inputMode="numeric"
                     autoFocus
                     onSubmitEditing={() => setFocus("firstName")}
-                    style={styles.jersey}
+                    style={[styles.jersey, { flexBasis: 110 * textScale }]}
                     {...ONWARD}
                 />
                 <FormField
@@ -27,7 +30,7 @@ export default function NextPlayerFields({ form: { control, setFocus }, onDone }
                     name="firstName"
                     label="First name"
                     onSubmitEditing={() => setFocus("lastName")}
-                    style={styles.name}
+                    style={[styles.name, { flexBasis: 150 * textScale }]}
                     {...NAME}
                 />
             </View>
@@ -44,6 +47,6 @@ export default function NextPlayerFields({ form: { control, setFocus }, onDone }
 
 const styles = StyleSheet.create({
     line: { alignItems: "flex-start" },
-    jersey: { flexGrow: 1, flexBasis: 110 },
-    name: { flexGrow: 4, flexBasis: 150 },
+    jersey: { flexGrow: 1, flexShrink: 1 },
+    name: { flexGrow: 4, flexShrink: 1 },
 });

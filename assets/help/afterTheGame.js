@@ -28,10 +28,10 @@ export default [
         title: "Your data and privacy",
         icon: "shield-lock-outline",
         notes: [
-            "Teams, rosters and games are kept on this device. There is no account and no sign-in. Deleting the app deletes them, so export the games that you need.",
+            "Teams, rosters and games are kept on this device. There is no account and no sign-in. Deleting the app deletes them, so export the games that you need. An iPhone's or iPad's own backup includes them.",
             "In a paired game, the other phone gets your team's name and minimum, each player's number, first name and last initial, who is playing, and your count with any reasons for recalled plays. Surnames and reasons for an absence or injury are never sent. The link is not encrypted.",
             "**Suggestions** contacts the suggestion box only when you open it. It sends what you post, your votes, and a random number that stands for this install. Everyone can read a post.",
-            "Scans and screenshots are read on this device by Google's ML Kit. It may report its own performance and details of the device to Google, but not your pictures or their text.",
+            "Scans and screenshots are read on this device by Google's ML Kit. It sends Google its own usage figures, with details and identifiers of the device, but not your pictures or their text.",
         ],
     },
 ];

@@ -61,7 +61,7 @@ test.describe("with two phones", () => {
         await expect(banner(guest)).toHaveAccessibleName(
             "Counts differ on play #2. Eagles: you 11, they 10 (#21). Review",
         );
-        await expect(banner(host)).toContainText("#2");
+        await expect(banner(host)).toContainText("Counts differ on play #2");
         await expectAccessible(host);
 
         // The banner never blocks.

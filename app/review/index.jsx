@@ -56,11 +56,11 @@ function Review() {
                 </>
             }
         >
+            {shown ? <SideBySide difference={shown} /> : <NothingToSettle />}
             {locked && <Note icon="lock-outline">This game is locked and can’t be changed.</Note>}
             {disconnected && !locked && (
                 <Note icon="wifi-off">Disconnected. Their count is as it last arrived.</Note>
             )}
-            {shown ? <SideBySide difference={shown} /> : <NothingToSettle />}
             <OtherDifferences
                 differences={others}
                 keepable={locked ? [] : unsettled}

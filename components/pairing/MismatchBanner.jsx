@@ -12,34 +12,38 @@ import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { counted } from "@/rules/wording";
 import { useComparison } from "@/stores/hooks";
 
-// Any narrower, and the word "Review" would push the play's number out of sight.
-const ROOM_FOR_BUTTON = 340;
+// The play's number ends the title, so the title must never be cut short.
+const ROOMY = { from: 300, besideText: 120, letter: 7.4 };
+const TIGHT = { besideText: 60, letter: 6.4 };
 
 /** The first open difference, in one row that opens Review. */
 export default function MismatchBanner({ gameId, style }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const banner = useComparison((state) => state.banner);
-    const [roomy, setRoomy] = useState(true);
+    const [width, setWidth] = useState(ROOMY.from);
 
     const words = banner && `${banner.title}. ${banner.detail}`;
     useAnnouncement(words);
 
     if (!banner) return null;
     const others = banner.more > 0 ? ` And ${counted(banner.more, "other difference")}.` : "";
-    const line = { tone: "onErrorContainer", numberOfLines: 1, maxScale: roomy ? 1.1 : 1 };
+    const roomy = width >= ROOMY.from;
+    const { besideText, letter } = roomy ? ROOMY : TIGHT;
+    const titleFits = banner.title.length * letter <= width - besideText;
+    const line = { tone: "onErrorContainer", numberOfLines: 1, maxScale: 1 };
     return (
         <Tappable
             testID="mismatch-banner"
             aria-label={`${words}.${others} Review`}
             onPress={() => navigation.navigate("Review", { gameId })}
-            onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOM_FOR_BUTTON)}
+            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
             style={[styles.banner, !roomy && styles.tight, style]}
         >
             <Icon name="alert-octagon" size={roomy ? 22 : 16} tone="onErrorContainer" />
             <View style={layout.fill}>
                 <Label kind="strong" size={roomy ? 15 : 13} {...line}>
-                    {roomy ? banner.title : banner.shortTitle}
+                    {titleFits ? banner.title : banner.shortTitle}
                 </Label>
                 <Label size={roomy ? 14 : 13} {...line}>
                     {banner.detail}

@@ -19,7 +19,7 @@ function Marks({ phone, difference }) {
     const only = phone === "ours" ? "onlyOurs" : "onlyTheirs";
     return (
         <>
-            <Label {...SMALL} tone="onSurfaceVariant" numberOfLines={1}>
+            <Label {...SMALL} tone="onSurfaceVariant">
                 {`#${play.number} · ${play.addedAfter === null ? timeOfDay(time) : "added later"}`}
             </Label>
             {isCounted(play) ? (
@@ -43,6 +43,19 @@ function Marks({ phone, difference }) {
     );
 }
 
+function NoPlay({ difference: { kind, countedBy, after } }) {
+    return (
+        <View>
+            <Label kind="strong" tone="error" maxScale={1.5}>
+                {kind === "early" ? "Not started yet" : "No play tapped"}
+            </Label>
+            {countedBy === "theirs" && after > 0 && (
+                <Label {...SMALL}>{`It came after your #${after}.`}</Label>
+            )}
+        </View>
+    );
+}
+
 /** What one `phone`, "ours" or "theirs", holds for the play in a difference. */
 export default function PlayRecord({ phone, difference }) {
     return (
@@ -53,9 +66,7 @@ export default function PlayRecord({ phone, difference }) {
             {difference[phone] ? (
                 <Marks phone={phone} difference={difference} />
             ) : (
-                <Label kind="strong" tone="error" maxScale={1.5}>
-                    {difference.kind === "early" ? "Not started yet" : "No play tapped"}
-                </Label>
+                <NoPlay difference={difference} />
             )}
         </Panel>
     );

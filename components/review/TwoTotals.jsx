@@ -7,6 +7,7 @@ import Heading from "@/components/base/Heading";
 import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import Panel from "@/components/base/Panel";
+import { useLook } from "@/components/base/theme";
 import { totalsByTeam } from "@/rules/comparison/totals";
 import { fullName } from "@/rules/players";
 import { useComparison, useGame } from "@/stores/hooks";
@@ -30,12 +31,13 @@ function Total({ total: { plays, short } }) {
 
 function PlayerTotals({ row: { player, ours, theirs, differs } }) {
     const name = fullName(player);
+    const { colors } = useLook();
     return (
         <View
             accessible
             role="img"
             aria-label={`#${player.jersey} ${name}: you ${spokenTotal(ours)}; they ${spokenTotal(theirs)}`}
-            style={styles.row}
+            style={[styles.row, styles.player, { borderColor: colors.outlineVariant }]}
         >
             <Label kind="jersey" size={22} maxScale={1.2} tone="jersey" style={styles.jersey}>
                 {player.jersey}
@@ -103,7 +105,8 @@ export default function TwoTotals() {
 const COLUMN = 48;
 
 const styles = StyleSheet.create({
-    team: { gap: 2 },
+    team: { gap: 0, paddingVertical: 6 },
+    player: { paddingVertical: 3, borderTopWidth: 1 },
     row: { flexDirection: "row", alignItems: "center", minHeight: 32 },
     jersey: { width: 42 },
     heading: { width: COLUMN },

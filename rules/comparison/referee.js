@@ -1,7 +1,7 @@
 import { compareRecords } from "./compare";
 import { memoOf, recognise, withStandings } from "./standing";
 import { noteOn, verdictOf } from "./verdict";
-import { createWait, touchedLongBefore } from "./wait";
+import { createWait, waitedBeforeLoading } from "./wait";
 import { bannerOf, progressOf, withStanding } from "./wording";
 
 /**
@@ -11,8 +11,9 @@ import { bannerOf, progressOf, withStanding } from "./wording";
  */
 export function createReferee({ kept, raised }, { game, link, now }) {
     const wait = createWait();
-    wait.see("ours", game.plays, now, touchedLongBefore(now));
-    wait.see("theirs", link.peer.plays, now, touchedLongBefore(now - link.clockOffset));
+    const hasWaited = waitedBeforeLoading(link, now);
+    wait.see("ours", game.plays, now, hasWaited.ours);
+    wait.see("theirs", link.peer.plays, now, hasWaited.theirs);
 
     const felt = [...raised];
     let peerClock = null;

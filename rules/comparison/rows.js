@@ -16,7 +16,7 @@ export const laterTap = ({ a, b }) => (a.at > b.at ? a : b);
 /** Whether the phone that tapped first had tapped again before the other phone tapped at all. */
 export function isOvertaken(a, b) {
     const { nextAt } = a.at > b.at ? b : a;
-    return nextAt !== null && nextAt <= Math.max(a.at, b.at);
+    return nextAt !== null && nextAt < Math.max(a.at, b.at);
 }
 
 /** First with first, second with second, whatever their times. */

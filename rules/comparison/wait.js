@@ -58,5 +58,17 @@ export function createWait() {
     };
 }
 
-/** For a record just loaded: whether a play was last touched too long ago to be waited for. */
-export const touchedLongBefore = (time) => (play) => time - (play.recalledAt ?? play.at) > WAIT_MS;
+const touchedAt = (play) => play.recalledAt ?? play.at;
+
+/**
+ * For records just loaded, by phone: whether a play has had its wait. One of ours has, only if
+ * their record is known to reach past it, since we may have gone on tapping with the link down.
+ */
+export function waitedBeforeLoading({ peer, clockOffset }, now) {
+    const theirLatest = Math.max(...peer.plays.map(touchedAt)) + clockOffset;
+    const knownUntil = peer.ended ? now : theirLatest;
+    return {
+        ours: (play) => knownUntil - touchedAt(play) > WAIT_MS,
+        theirs: (play) => now - (touchedAt(play) + clockOffset) > WAIT_MS,
+    };
+}

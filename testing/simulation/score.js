@@ -1,9 +1,13 @@
 import { isDeepStrictEqual } from "node:util";
 
+import { isCounted } from "@/rules/game/tally";
+
 import { playOut } from "./playOut";
 import { GAME_KINDS, HARMLESS, PHONES, PLAY_SLIPS, scriptFor, trueDifferences } from "./script";
 
-const isCounted = ({ status }) => status === "counted";
+// Stands for a difference that was not named at all. JSON has no Infinity.
+const FAR = 999;
+
 const sideOf = (team, phone) => (team === phone ? "ours" : "theirs");
 
 /** The numbers that a difference names, as `{ host, guest }`, leaving out a recalled play. */
@@ -78,7 +82,7 @@ export function missesOf(script, named) {
             ),
         );
     return trueDifferences(script).map((truth) =>
-        Math.min(...named.map((numbers) => distance(truth, numbers))),
+        Math.min(FAR, ...named.map((numbers) => distance(truth, numbers))),
     );
 }
 

@@ -1,0 +1,57 @@
+import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import Root from "@/app/Root";
+import { pressButton, sheetClosed } from "@/testing/launchApp";
+import { wipePhone } from "@/testing/nativeSqlite";
+import { saveGameWithSlips } from "@/testing/slips";
+
+// The other phone is away, so what is compared is what was stored.
+jest.mock("@/device/localNetwork", () => require("@/testing/network").emptyNetwork());
+
+async function openReview(slips) {
+    await saveGameWithSlips(wipePhone(), slips);
+    render(<Root />);
+    const banner = await screen.findByTestId("mismatch-banner");
+    await userEvent.setup().press(banner);
+    await screen.findByTestId("difference");
+}
+
+async function backOnLive(playsRun) {
+    await sheetClosed();
+    await waitFor(() => expect(screen.queryByTestId("difference")).toBeNull());
+    expect(screen.getByTestId("plays-run")).toHaveAccessibleName(new RegExp(`: ${playsRun}\\b`));
+    expect(screen.queryByTestId("mismatch-banner")).toBeNull();
+}
+
+test("the banner is announced, and Review shows both records and both totals", async () => {
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+    await openReview([null, "ourShort"]);
+    expect(announce).toHaveBeenCalledWith("Counts differ on play #2. Hawks: you 10, they 11 (#21)");
+    expect(screen.getByLabelText(/^Hawks: 10\. 00, 2/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Hawks: 11\. Only here: 21/)).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/: you \d/)).toHaveLength(1);
+    await pressButton("Show every player");
+    expect(screen.getAllByLabelText(/: you \d/)).toHaveLength(50);
+});
+
+test.each([
+    ["Correct my play", "Correct it", "ourShort", 3],
+    ["Recall my play", "Recall it", "extra", 2],
+    ["Count my play again", "Count it", "recalled", 3],
+    ["Add the play I missed", "Add it", "missed", 3],
+    ["Keep my count", "Keep it", "missed", 2],
+])("%s", async (way, verb, slip, playsRun) => {
+    await openReview([null, slip, null]);
+    await pressButton(way);
+    await pressButton(verb);
+    await backOnLive(playsRun);
+});
+
+test("Cancel changes nothing", async () => {
+    await openReview([null, "extra", null]);
+    await pressButton("Recall my play");
+    await pressButton("Cancel");
+    await sheetClosed();
+    expect(screen.getByText("You counted it, they did not")).toBeOnTheScreen();
+});

@@ -8,7 +8,9 @@ import { addTeam, kickOff, openTestApp, runPlays } from "@/testing/testApp";
 const DAY = 24 * 60 * 60 * 1000;
 const NOTHING = { pro: false, paired: false };
 
-let app, phone, teamId, players, switches, time, comeToFront;
+let app, phone, teamId, players, switches, time;
+const onFront = new Set();
+const comeToFront = () => Promise.all([...onFront].map((listener) => listener()));
 const purchases = () => app.purchases.getState();
 const game = () => app.game.getState();
 const settled = () => new Promise(setImmediate);
@@ -28,8 +30,8 @@ beforeEach(async () => {
         services,
         now: () => time,
         onForeground(listener) {
-            comeToFront = listener;
-            return () => {};
+            onFront.add(listener);
+            return () => onFront.delete(listener);
         },
     };
     app = await openTestApp(phone);

@@ -6,5 +6,5 @@ import { useComparison } from "@/stores/hooks";
 export default function NothingToSettle() {
     const line = useComparison((state) => state.verdict?.line);
     if (!line) return <ActivityIndicator aria-label="Loading" />;
-    return <EmptyState icon="check-circle-outline" title="Nothing to settle" message={line} />;
+    return <EmptyState icon="compare-horizontal" title="Nothing to settle" message={line} />;
 }

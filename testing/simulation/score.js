@@ -72,7 +72,7 @@ function faultsOf(script, outcome, named) {
 }
 
 /** For each true difference, how many plays away the nearest reported one of its sort is. */
-export function missesOf(script, named) {
+function missesOf(script, named) {
     const distance = (a, b) =>
         Math.max(
             ...PHONES.map((phone) =>

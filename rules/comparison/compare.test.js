@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { compareRecords } from "./compare";
+import { TO_MATCH } from "./timeline";
 
 const IDS = ["1", "2", "3", "4", "5", "6", "7", "8"];
 const OFFENSE = ["1", "2", "3"];
@@ -150,6 +151,12 @@ describe("a recall", () => {
         const ours = (more) => [[0], [40, OFFENSE, { ...RECALLED, ...more }], [80]];
         expect(found(ours(FRESH), every40(3))).toEqual(["recalled 2/2 waiting"]);
         expect(found(ours(), every40(3))).toEqual(["recalled 2/2"]);
+    });
+
+    test("made in Review is not offered back as the twin of another lone play", () => {
+        const settled = { ...RECALLED, recallReason: TO_MATCH };
+        const ours = [[0], [30, OFFENSE, settled], [40], [80]];
+        expect(found(ours, [[0], [40], [45], [80]])).toEqual(["lone -/3"]);
     });
 
     test("on both phones is nothing", () => {

@@ -1,7 +1,6 @@
 import { nextPlayNumber } from "../game/plays";
+import { TO_MATCH } from "./timeline";
 import { jerseyList } from "./wording";
-
-const REASON = "To match the other phone";
 
 function correction({ ours, theirs, teams }, game) {
     const steps = teams.map(({ side, onlyOurs, onlyTheirs }) => {
@@ -18,7 +17,7 @@ function correction({ ours, theirs, teams }, game) {
         effect: steps.join(" "),
         done: `Play #${ours.number} corrected.`,
         action: "correct",
-        details: { number: ours.number, marks, reason: REASON },
+        details: { number: ours.number, marks, reason: TO_MATCH },
     };
 }
 
@@ -29,7 +28,7 @@ const recall = ({ ours, theirs }) => ({
     effect: "Each player in it loses one play. It stays in the record, marked as recalled.",
     done: `Play #${ours.number} recalled.`,
     action: "recall",
-    details: { number: ours.number, reason: theirs?.recallReason ?? REASON },
+    details: { number: ours.number, reason: theirs?.recallReason ?? TO_MATCH },
 });
 
 const recount = ({ ours }) => ({
@@ -39,7 +38,7 @@ const recount = ({ ours }) => ({
     effect: "Each player in it gets the play back.",
     done: `Play #${ours.number} counts again.`,
     action: "recount",
-    details: { number: ours.number, reason: REASON },
+    details: { number: ours.number, reason: TO_MATCH },
 });
 
 function addition({ theirs, after, theirTime }, game) {
@@ -52,7 +51,7 @@ function addition({ theirs, after, theirTime }, game) {
         effect: `It becomes your play #${number}, with the players they marked, and is placed ${place}.`,
         done: `Play #${number} added.`,
         action: "addMissed",
-        details: { marks: theirs.marks, addedAfter: after, placedAt: theirTime, reason: REASON },
+        details: { marks: theirs.marks, addedAfter: after, placedAt: theirTime, reason: TO_MATCH },
     };
 }
 

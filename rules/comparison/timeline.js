@@ -4,6 +4,9 @@ import { playersApart } from "./marks";
 /** How long one phone may be ahead of the other before that is a difference. */
 export const WAIT_MS = 30_000;
 
+/** The reason that Review gives for each change that it makes. */
+export const TO_MATCH = "To match the other phone";
+
 // No two plays are snapped this close together.
 const REPEAT_MS = 5_000;
 const REAL_GAP_MS = 10_000;
@@ -72,7 +75,16 @@ export function mayBeUndone(tap, other) {
     );
 }
 
-const mayBeOnePlay = (a, b) => a.play.number === b.play.number || !farApart(a, b);
+const sameNumber = (a, b) => a.play.number === b.play.number;
+
+const closeInTime = (a, b) => a.repeat === b.repeat && !farApart(a, b);
+
+const looksAlike = (a, b) => !farApart(a, b) && playersApart(a.play, b.play) === 0;
+
+// A play that was recalled because the other phone lacks it is not one of that phone's plays.
+const mayBeOnePlay = (tap, recalled) =>
+    recalled.play.recallReason !== TO_MATCH &&
+    (sameNumber(tap, recalled) || looksAlike(tap, recalled));
 
 /** Adds `unshared` to both timelines: by place, the recalls that the other phone did not make too. */
 export function withUnsharedRecalls(first, second) {
@@ -82,8 +94,9 @@ export function withUnsharedRecalls(first, second) {
         return false;
     };
     const firstAlone = first.recalled
-        .filter((tap) => !takePartner(tap, (a, b) => a.repeat === b.repeat && !farApart(a, b)))
-        .filter((tap) => !takePartner(tap, (a, b) => a.play.number === b.play.number));
+        .filter((tap) => !takePartner(tap, (a, b) => closeInTime(a, b) && looksAlike(a, b)))
+        .filter((tap) => !takePartner(tap, closeInTime))
+        .filter((tap) => !takePartner(tap, sameNumber));
 
     function byPlace(taps) {
         const places = [];

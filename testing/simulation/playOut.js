@@ -84,7 +84,8 @@ export async function playOut(script) {
     const synced = { host: holdings("host"), guest: holdings("guest") };
 
     const settler = diceFor(`${script.seed} settler`).pick(PHONES);
-    for (let left = synced[settler].differences.length; left > 0; left -= 1) {
+    // A play that is counted again may then need its players corrected: two steps at most.
+    for (let left = 2 * synced[settler].differences.length; left > 0; left -= 1) {
         const [first] = comparison(settler).differences;
         if (first) await comparison(settler).settle(first.key);
     }

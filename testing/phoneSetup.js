@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import "./nativeNetwork";
 
 import { format } from "node:util";
 

@@ -28,7 +28,8 @@ module.exports = {
         {
             ...common,
             displayName: "node",
-            testMatch: ["<rootDir>/**/*.test.js", "!<rootDir>/device/**"],
+            testMatch: ["<rootDir>/**/*.test.js"],
+            testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/"],
         },
         onPhone("ios"),
         onPhone("android"),

@@ -1,12 +1,13 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import fontFiles from "@/assets/fonts/fontFiles";
-import layout from "@/assets/styles/layout";
+import schemes from "@/assets/themes/schemes";
 import { explain } from "@/components/base/explain";
 import LookProvider from "@/components/base/LookProvider";
 import { StoresContext } from "@/stores/hooks";
@@ -41,7 +42,7 @@ export default function Root() {
     }
 
     return (
-        <GestureHandlerRootView style={layout.fill}>
+        <GestureHandlerRootView style={styles.root}>
             <SafeAreaProvider>
                 <PaperProvider>
                     {stores && (
@@ -64,3 +65,8 @@ export default function Root() {
         </GestureHandlerRootView>
     );
 }
+
+const styles = StyleSheet.create({
+    // The splash's colour, which shows while the database opens.
+    root: { flex: 1, backgroundColor: schemes.night.background },
+});

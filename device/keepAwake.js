@@ -1,10 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
-const TAG = "live-game";
+let holds = 0;
 
 /** Holds the screen on until the returned function is called. A browser may say no. */
 export function keepAwake() {
-    const held = activateKeepAwakeAsync(TAG);
+    // A tag for each hold, so that one screen letting go does not end another's.
+    const tag = String((holds += 1));
+    const held = activateKeepAwakeAsync(tag);
     held.catch(() => {});
-    return () => void held.then(() => deactivateKeepAwake(TAG)).catch(() => {});
+    return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => {});
 }

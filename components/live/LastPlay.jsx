@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import layout from "@/assets/styles/layout";
 import Label from "@/components/base/Label";
+import Tappable from "@/components/base/Tappable";
 import { useLook } from "@/components/base/theme";
 import { clockSince, snappedTwice } from "@/rules/game/liveWording";
 import { lastCountedPlay } from "@/rules/game/tally";
@@ -50,19 +51,31 @@ function Remark({ side, line }) {
 }
 
 /** Tells the counter whether the play that they just watched has been tapped. */
-export default function LastPlay({ side }) {
+export default function LastPlay({ gameId, side }) {
+    const navigation = useNavigation();
+    const compared = useComparison((state) => state.progress !== null);
     const roomyWidth = ROOMY_WIDTH * Math.min(useLook().textScale, ROOMY.maxScale);
     const [line, setLine] = useState(ROOMY);
+    const Lines = compared ? Tappable : View;
+    const opensReview = compared && {
+        accessibilityHint: "Opens the review of the two counts.",
+        onPress: () => navigation.navigate("Review", { gameId }),
+    };
     return (
-        <View
+        <Lines
+            {...opensReview}
             testID="last-play"
             onLayout={({ nativeEvent }) =>
                 setLine(nativeEvent.layout.width < roomyWidth ? CRAMPED : ROOMY)
             }
-            style={layout.fill}
+            style={styles.lines}
         >
             <HowLongAgo line={line} />
             <Remark side={side} line={line} />
-        </View>
+        </Lines>
     );
 }
+
+const styles = StyleSheet.create({
+    lines: { flex: 1, minWidth: 0, justifyContent: "center" },
+});

@@ -1,8 +1,4 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { PANEL_RADIUS } from "@/assets/styles/measures";
-import { schemeStyles } from "@/components/base/theme";
+import Board from "@/components/base/Board";
 import { useGame } from "@/stores/hooks";
 
 import Lamp from "./Lamp";
@@ -57,33 +53,15 @@ function OnField({ side, ...box }) {
 }
 
 export default function Scoreboard({ side, height }) {
-    const styles = useStyles();
-    const [width, setWidth] = useState(300);
-    const box = { width: width / 3, height };
     return (
-        <View
-            testID="scoreboard"
-            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-            style={[styles.board, { height }]}
-        >
-            <PlaysRun {...box} />
-            <View style={styles.divider} />
-            <StillShort side={side} {...box} />
-            <View style={styles.divider} />
-            <OnField side={side} {...box} />
-        </View>
+        <Board testID="scoreboard" height={height}>
+            {(box) => (
+                <>
+                    <PlaysRun {...box} />
+                    <StillShort side={side} {...box} />
+                    <OnField side={side} {...box} />
+                </>
+            )}
+        </Board>
     );
 }
-
-const useStyles = schemeStyles((colors) =>
-    StyleSheet.create({
-        board: {
-            flexDirection: "row",
-            borderRadius: PANEL_RADIUS,
-            borderWidth: 2,
-            borderColor: colors.boardEdge,
-            backgroundColor: colors.board,
-        },
-        divider: { width: 1, marginVertical: 8, backgroundColor: colors.boardEdge },
-    }),
-);

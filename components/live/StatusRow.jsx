@@ -23,7 +23,7 @@ function MostUrgent({ gameId, side }) {
             {mismatch ? (
                 <MismatchBanner gameId={gameId} style={layout.fill} />
             ) : (
-                <LastPlay side={side} />
+                <LastPlay gameId={gameId} side={side} />
             )}
         </>
     );

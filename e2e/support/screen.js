@@ -30,10 +30,18 @@ export async function expectAccessible(page) {
     ).toEqual([]);
 }
 
+const devToolsSessions = new WeakMap();
+
+// One for each page: a second session would clear the first one's insets.
+export function devToolsOf(page) {
+    if (!devToolsSessions.has(page)) devToolsSessions.set(page, page.context().newCDPSession(page));
+    return devToolsSessions.get(page);
+}
+
 /** Sizes the window as a device, with its notch and home bar. */
 export async function emulateDevice(page, { width, height, insets = {} }) {
     await page.setViewportSize({ width, height });
-    const devTools = await page.context().newCDPSession(page);
+    const devTools = await devToolsOf(page);
     await devTools.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
@@ -47,6 +55,6 @@ export const DEVICES = {
 
 /** The browser's default font size stands in for the system's text size. Call before opening. */
 export async function scaleText(page, scale) {
-    const devTools = await page.context().newCDPSession(page);
+    const devTools = await devToolsOf(page);
     await devTools.send("Page.setFontSizes", { fontSizes: { standard: 16 * scale } });
 }

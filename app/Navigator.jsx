@@ -5,27 +5,9 @@ import { useState } from "react";
 import { useLook } from "@/components/base/theme";
 import { useStores } from "@/stores/hooks";
 
-import helpRoutes from "./routes/help";
-import importRoutes from "./routes/imports";
-import liveRoutes from "./routes/live";
-import pairingRoutes from "./routes/pairing";
-import recordRoutes from "./routes/record";
-import reviewRoutes from "./routes/review";
-import teamRoutes from "./routes/teams";
-import Tabs from "./Tabs";
+import screens from "./screens";
 
 const Stack = createNativeStackNavigator();
-
-const SCREENS = {
-    Tabs,
-    ...teamRoutes,
-    ...importRoutes,
-    ...liveRoutes,
-    ...recordRoutes,
-    ...pairingRoutes,
-    ...reviewRoutes,
-    ...helpRoutes,
-};
 
 // A swipe that starts on the roster must not leave the game.
 const OPTIONS = { Live: { gestureEnabled: false } };
@@ -60,7 +42,7 @@ export default function Navigator() {
             documentTitle={{ enabled: false }}
         >
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-                {Object.entries(SCREENS).map(([name, component]) => (
+                {Object.entries(screens).map(([name, component]) => (
                     <Stack.Screen
                         key={name}
                         name={name}

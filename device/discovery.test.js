@@ -1,5 +1,3 @@
-import "@/testing/nativeNetwork";
-
 import { AppState, Platform } from "react-native";
 
 import { air, nativeDiscovery } from "@/testing/nativeDiscovery";

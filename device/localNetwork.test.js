@@ -1,5 +1,3 @@
-import "@/testing/nativeNetwork";
-
 import { addressText } from "@/pairing/addresses";
 import { air } from "@/testing/nativeDiscovery";
 import { killServers, radio, resetConnections } from "@/testing/nativeSockets";

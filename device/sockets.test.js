@@ -1,5 +1,3 @@
-import "@/testing/nativeNetwork";
-
 import { Buffer } from "node:buffer";
 
 import { Platform } from "react-native";

@@ -2,6 +2,7 @@ import { useEffect } from "react";
 
 import ListRow from "@/components/base/ListRow";
 import OpenGame from "@/components/base/OpenGame";
+import { keepAwake } from "@/device/keepAwake";
 import { useGame, usePairing } from "@/stores/hooks";
 
 import Choosing from "./Choosing";
@@ -19,6 +20,8 @@ function Steps({ gameId }) {
     const denied = usePairing((state) => state.denied);
     const leave = usePairing((state) => state.leave);
     const start = useWayOut(gameId, { inSetup, isPaired });
+    // A host that locks its screen loses its socket.
+    useEffect(() => keepAwake(), []);
     useEffect(() => () => leave(gameId), [leave, gameId]);
 
     const startAlone = inSetup && (

@@ -1,5 +1,3 @@
-import "@/testing/nativeNetwork";
-
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import { AppState, Platform } from "react-native";

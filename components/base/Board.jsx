@@ -5,8 +5,8 @@ import { PANEL_RADIUS } from "@/assets/styles/measures";
 
 import { schemeStyles } from "./theme";
 
-/** The stadium's black glass, in three panes. `children({ width, height })` fills them with Lamps. */
-export default function Board({ height, children, ...rest }) {
+/** The stadium's black glass, in one pane or three. `children({ width, height })` fills them with Lamps. */
+export default function Board({ height, panes = 3, children, ...rest }) {
     const styles = useStyles();
     const [width, setWidth] = useState(300);
     return (
@@ -15,8 +15,8 @@ export default function Board({ height, children, ...rest }) {
             style={[styles.board, { height }]}
             {...rest}
         >
-            <View style={styles.dividers} />
-            {children({ width: width / 3, height })}
+            {panes === 3 && <View style={styles.dividers} />}
+            {children({ width: width / panes, height })}
         </View>
     );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
 
@@ -8,11 +8,7 @@ import { schemeStyles } from "./theme";
 /** The "on field" check in the corner of a tile or chip. It takes no room. */
 export default function CornerCheck({ size }) {
     const styles = useStyles();
-    return (
-        <View style={[styles.corner, { width: size, height: size }]}>
-            <Icon name="check-bold" size={size - 3} tone="onGo" />
-        </View>
-    );
+    return <Icon name="check-bold" size={size - 3} tone="onGo" style={styles.corner} />;
 }
 
 const useStyles = schemeStyles((colors) =>
@@ -21,8 +17,8 @@ const useStyles = schemeStyles((colors) =>
             position: "absolute",
             top: -1,
             left: -1,
-            alignItems: "center",
-            justifyContent: "center",
+            padding: 1.5,
+            overflow: "hidden",
             borderTopLeftRadius: RADIUS - 3,
             borderBottomRightRadius: 8,
             backgroundColor: colors.lampGreen,

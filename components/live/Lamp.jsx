@@ -1,4 +1,4 @@
-import { useEffect, useRef } from "react";
+import { createContext, memo, use, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, {
     useAnimatedStyle,
@@ -15,20 +15,45 @@ import { schemeStyles } from "@/components/base/theme";
 
 // A digit of the segment font is this much of its size wide.
 const DIGIT_WIDTH = 0.82;
+const PULSE_DELAY_MS = 40;
 
 function usePulseOnChange(value) {
     const scale = useSharedValue(1);
     const shown = useRef(value);
     const reducedMotion = useReducedMotion();
     useEffect(() => {
-        if (shown.current === value || reducedMotion) return;
+        if (shown.current === value || reducedMotion) return undefined;
         shown.current = value;
-        scale.set(
-            withSequence(withTiming(1.14, { duration: 70 }), withTiming(1, { duration: 160 })),
-        );
+        // The new digits are painted first, and swell a moment later.
+        const swell = () =>
+            scale.set(
+                withSequence(withTiming(1.14, { duration: 70 }), withTiming(1, { duration: 160 })),
+            );
+        const timer = setTimeout(swell, PULSE_DELAY_MS);
+        return () => clearTimeout(timer);
     }, [value, reducedMotion, scale]);
     return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 }
+
+// The value goes past the animated view, which is costly to render again.
+const ValueContext = createContext(0);
+
+function LitDigits({ size, tone }) {
+    const styles = useStyles();
+    return (
+        <Label kind="segments" size={size} maxScale={1} tone={tone} style={styles[tone]}>
+            {use(ValueContext)}
+        </Label>
+    );
+}
+
+const Swelling = memo(function Swelling({ pulse, ...digits }) {
+    return (
+        <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
+            <LitDigits {...digits} />
+        </Animated.View>
+    );
+});
 
 /** One value of the scoreboard: lit digits over unlit segments, with its icon and name. */
 export default function Lamp({ value, name, spoken, icon, tone, width, height, testID }) {
@@ -37,7 +62,6 @@ export default function Lamp({ value, name, spoken, icon, tone, width, height, t
     const places = Math.max(2, String(value).length);
     const nameSize = Math.min(height * 0.22, width * 0.13, 22);
     const size = Math.min(height * 0.53, (width - 12) / (places * DIGIT_WIDTH));
-    const digits = { kind: "segments", size, maxScale: 1, tone };
 
     return (
         <View
@@ -48,14 +72,12 @@ export default function Lamp({ value, name, spoken, icon, tone, width, height, t
             style={[layout.fill, layout.centred]}
         >
             <View>
-                <Label {...digits} style={styles.unlit}>
+                <Label kind="segments" size={size} maxScale={1} tone={tone} style={styles.unlit}>
                     {"8".repeat(places)}
                 </Label>
-                <Animated.View style={[StyleSheet.absoluteFill, pulse]}>
-                    <Label {...digits} style={styles[tone]}>
-                        {value}
-                    </Label>
-                </Animated.View>
+                <ValueContext value={value}>
+                    <Swelling pulse={pulse} size={size} tone={tone} />
+                </ValueContext>
             </View>
             <View style={styles.name}>
                 <Icon name={icon} size={nameSize} tone="onBoard" />

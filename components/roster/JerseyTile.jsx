@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
+import { boxOf } from "@/components/base/boxOf";
 import CornerCheck from "@/components/base/CornerCheck";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
@@ -31,7 +32,7 @@ export default function JerseyTile({ player, checked, width, height, children, .
             role={checked === undefined ? "button" : "checkbox"}
             aria-checked={checked}
             aria-label={`${player.jersey} ${fullName(player)}`}
-            style={[styles.tile, checked && styles.checked, { width, height }]}
+            style={[styles.tile, checked && styles.checked, boxOf(width, height)]}
             {...rest}
         >
             <Label

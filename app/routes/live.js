@@ -1,4 +1,0 @@
-import GamePlayers from "../gamePlayers";
-import Live from "../live";
-
-export default { Live, GamePlayers };

@@ -1,3 +1,0 @@
-import Pairing from "../pairing";
-
-export default { Pairing };

@@ -1,4 +1,0 @@
-import PlayLog from "../playLog";
-import Summary from "../summary";
-
-export default { Summary, PlayLog };

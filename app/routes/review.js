@@ -1,3 +1,0 @@
-import Review from "../review";
-
-export default { Review };

@@ -1,3 +1,6 @@
+// The stored exports in storage/fixtures give their times in this zone.
+process.env.TZ = "UTC";
+
 const common = {
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
     modulePathIgnorePatterns: ["<rootDir>/dist"],

@@ -15,6 +15,8 @@ import { useComparison } from "@/stores/hooks";
 // The play's number ends the title, so the title must never be cut short.
 const ROOMY = { from: 300, besideText: 120, letter: 7.4 };
 const TIGHT = { besideText: 60, letter: 6.4 };
+const WRAPS_BELOW = 195;
+const WRAPPED = { kind: "small", size: 11, numberOfLines: 2 };
 
 /** The first open difference, in one row that opens Review. */
 export default function MismatchBanner({ gameId, style }) {
@@ -45,7 +47,7 @@ export default function MismatchBanner({ gameId, style }) {
                 <Label kind="strong" size={roomy ? 15 : 13} {...line}>
                     {titleFits ? banner.title : banner.shortTitle}
                 </Label>
-                <Label size={roomy ? 14 : 13} {...line}>
+                <Label size={roomy ? 14 : 13} {...line} {...(width < WRAPS_BELOW && WRAPPED)}>
                     {banner.detail}
                 </Label>
             </View>

@@ -6,6 +6,8 @@ import { buildReport } from "@/rules/report/report";
 import { scratchFile } from "@/testing/scratch";
 import { openTestApp } from "@/testing/testApp";
 
+import { listGames } from "./loadGames";
+
 const fixture = (name) => path.join(__dirname, "fixtures", name);
 
 // A season of invented players: a locked paired game with two mismatches, an ended game with
@@ -19,7 +21,7 @@ test("a season stored by version 1 opens whole and gives the same exports", asyn
 
     const [team] = app.teams.getState().teams;
     expect(app.teams.getState().squads[team.id].lineups).toMatchObject([{ name: "Punt" }]);
-    const games = await app.teams.getState().loadGames(team.id);
+    const games = await listGames(app.database, team.id);
     expect(games.map(({ state }) => state).sort()).toEqual(["ended", "live", "locked"]);
 
     for (const { id, opponent, paired } of games) {

@@ -1,5 +1,5 @@
 import { chromium, expect, test } from "@playwright/test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { scratchFolder } from "@/testing/scratch";
 import { inventPlayers } from "@/testing/testApp";

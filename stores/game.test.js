@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { lastCountedPlay } from "@/rules/game/tally";
 import { scratchFile } from "@/testing/scratch";

@@ -100,6 +100,18 @@ describe("what both phones show", () => {
         expect(progress()).toEqual(twice("Waiting for #2"));
     });
 
+    test("a game that ends inside the wait says which play was not matched", async () => {
+        await begin();
+        await runSlips(phones, [null]);
+        await guest.snap();
+        await host.game().end();
+        await clock.advance(A_MOMENT);
+        expect(comparison(host).verdict).toMatchObject({
+            line: "The counts were checked only through #1. 1 play had not been matched yet.",
+            notes: ["Not matched yet. Play #2: The other phone counted it, this phone did not."],
+        });
+    });
+
     test("the wait is over once both have ended", async () => {
         await begin();
         await host.snap();

@@ -21,10 +21,13 @@ export default function LiveHeader({ gameId, roomy }) {
 
     async function askToEnd() {
         const { game, short, end } = stores.game.getState();
+        const { verdict } = stores.comparison.getState();
         const warning = stillShortWarning(game, short);
         const agreed = await confirm({
             title: "End the game?",
-            message: warning ?? "Everyone has the minimum.",
+            message: [verdict?.line, warning ?? "Everyone has the minimum."]
+                .filter(Boolean)
+                .join("\n\n"),
             confirmLabel: "End game",
             cancelLabel: "Keep counting",
             danger: warning !== null,

@@ -19,8 +19,8 @@ function RosterTab({ side, selected, onPress }) {
             onPress={onPress}
             style={[styles.tab, selected && styles.selected]}
         >
-            <Label kind={selected ? "strong" : "body"} size={15} maxScale={1.1} numberOfLines={1}>
-                {`${NAMES[side]} · ${onField}`}
+            <Label kind={selected ? "strong" : "body"} size={14} maxScale={1} numberOfLines={2}>
+                {`${NAMES[side]} · ${onField} on`}
             </Label>
         </Tappable>
     );
@@ -44,7 +44,7 @@ export default function RosterTabs({ side, onChange }) {
 
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({
-        tabs: { flexDirection: "row", gap: 20 },
+        tabs: { flexDirection: "row", gap: 4 },
         tab: {
             flex: 1,
             alignItems: "center",

@@ -23,7 +23,7 @@ function StillShort({ side, ...box }) {
     const look =
         count > 0
             ? {
-                  name: "Still short",
+                  name: side === "ours" ? "Still short" : "Theirs short",
                   spoken: `Still short: ${count}`,
                   icon: "alert-outline",
                   tone: "lampRed",
@@ -42,7 +42,7 @@ function OnField({ side, ...box }) {
     return (
         <Lamp
             testID="on-field"
-            name="On field"
+            name={side === "ours" ? "On field" : "Theirs on"}
             spoken={`On field: ${count}`}
             icon="account-group"
             tone="lampGreen"

@@ -81,12 +81,20 @@ export function verdictOf(comparison, { game, kept, isCurrent }) {
     const differing = real.filter(({ kind }) => kind !== "early");
     const gaps = [...earlyNotes(real), ...unmarkedNotes(comparison.pairs, game)];
     const keptNote = ({ at, note }) => `${note} This phone kept its count at ${timeOfDay(at)}.`;
+    // A play of ours that they lack says nothing while their record may be behind.
+    const unsettled = withStanding(comparison.differences, "waiting").filter(
+        ({ kind, countedBy }) => isCurrent || kind !== "lone" || countedBy === "theirs",
+    );
+    const line = lineOf(comparison, { game, differing, isCurrent, hasGaps: gaps.length > 0 });
+    const stillOpen = ` ${counted(unsettled.length, "play")} had not been matched yet.`;
     return {
-        line: lineOf(comparison, { game, differing, isCurrent, hasGaps: gaps.length > 0 }),
+        line: unsettled.length > 0 ? line + stillOpen : line,
+        ...(unsettled.length > 0 && { unsettled: true }),
         notes: [
             ...withStanding(differing, "open", "note").map((difference) =>
                 noteOn(difference, game),
             ),
+            ...unsettled.map((difference) => `Not matched yet. ${noteOn(difference, game)}`),
             ...kept.map(keptNote),
             ...gaps,
         ],

@@ -55,7 +55,7 @@ export function stillShortWarning({ rosters }, short) {
         const names = short[side].map(
             ({ player, needs }) => `${playerLabel(player)} (needs ${needs})`,
         );
-        return `${whose(rosters, side)}${counted(names.length, "player")} still short: ${names.join(", ")}.`;
+        return `${whose(rosters, side)}${counted(names.length, "player")} still short:\n${names.join("\n")}`;
     });
     return lines.length > 0 ? lines.join("\n\n") : null;
 }

@@ -30,6 +30,11 @@ async function start() {
         process.exit(exitCode);
     }
     for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => stop(0));
+    // The shell between npm and this process does not pass on a signal sent to npm alone.
+    const parent = process.ppid;
+    if (process.env.npm_lifecycle_event === "start") {
+        setInterval(() => process.ppid !== parent && stop(0), 500);
+    }
 
     try {
         await Promise.all(phones.map((server) => once(server, "listening")));

@@ -1,3 +1,5 @@
+import pLimit from "p-limit";
+
 import { migrate } from "./migrations";
 
 /**
@@ -13,13 +15,7 @@ export async function openDatabase(connection) {
     }
 
     const prepared = new Map();
-    let queue = Promise.resolve();
-
-    function enqueue(job) {
-        const done = queue.then(job);
-        queue = done.catch(() => {});
-        return done;
-    }
+    const enqueue = pLimit(1);
 
     async function execute(sql, params = [], finish = () => {}) {
         if (!prepared.has(sql)) prepared.set(sql, await connection.prepareAsync(sql));

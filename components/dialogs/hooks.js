@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createContext, use } from "react";
 
 import { explain } from "@/components/base/explain";
 
 export const DialogContext = createContext(null);
 export const NoticeContext = createContext(null);
+export const NoticeMessageContext = createContext(null);
 
 /**
  * - `openSheet(Component, props)` shows a component that renders a Sheet, and gives it `onClose`.
@@ -13,6 +15,12 @@ export const useDialogs = () => use(DialogContext);
 
 /** `notify(message)` shows a passing line at the top of the screen. */
 export const useNotify = () => use(NoticeContext);
+
+/** The message for this screen to show in a Notice, or null. */
+export function useNoticeMessage() {
+    const message = use(NoticeMessageContext);
+    return useIsFocused() ? message : null;
+}
 
 /** `attempt(promise)` tells the user if an action fails, and resolves to whether it did not. */
 export function useAttempt() {

@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { TARGET } from "@/assets/styles/measures";
+import { useNoticeMessage } from "@/components/dialogs/hooks";
+import Notice from "@/components/dialogs/Notice";
 import MismatchBanner from "@/components/pairing/MismatchBanner";
 import { useComparison, useGame } from "@/stores/hooks";
 
@@ -15,8 +17,10 @@ const ROOM_BESIDE_BANNER = 390;
 function MostUrgent({ gameId, side }) {
     const unsaved = useGame((state) => state.unsaved !== null);
     const mismatch = useComparison((state) => state.banner !== null);
+    const notice = useNoticeMessage();
     const { width } = useWindowDimensions();
     if (unsaved) return <UnsavedTap style={layout.fill} />;
+    if (notice) return <Notice compact message={notice} style={layout.fill} />;
     return (
         <>
             {(!mismatch || width >= ROOM_BESIDE_BANNER) && <QuarterChip />}

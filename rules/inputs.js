@@ -3,16 +3,24 @@ import * as z from "zod";
 import Refusal from "./Refusal";
 
 export const MAX_PLAYERS = 200;
-export const MAX_REASON_LENGTH = 200;
+
+/** Unseen marks that come along with copied text. Not the joiners, which some scripts need. */
+export const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+const visible = (text) => text.replace(INVISIBLE, "").trim();
+
+const asDigits = (text) => visible(text).normalize("NFKC");
 
 const asOneLine = (text) =>
-    text
+    visible(text)
         .normalize("NFC")
-        .replace(/[\s\p{Cc}\u200b]+/gu, " ")
+        .replace(/[\s\p{Cc}]+/gu, " ")
         .trim();
 
-const line = (maxLength) =>
-    z.string().overwrite(asOneLine).max(maxLength, `Use ${maxLength} characters or fewer.`);
+const tidied = (tidy, maxLength) =>
+    z.string().overwrite(tidy).max(maxLength, `Use ${maxLength} characters or fewer.`);
+
+const line = (maxLength) => tidied(asOneLine, maxLength);
 
 // Null comes back in when a form's checked output is checked again by a store.
 const optional = (text) => text.nullish().transform((value) => value || null);
@@ -21,23 +29,21 @@ function wholeNumber(min, max) {
     const message = `Enter a whole number from ${min} to ${max}.`;
     return z.coerce
         .string()
-        .overwrite((text) => text.normalize("NFKC").trim())
+        .overwrite(asDigits)
         .regex(/^\d+$/, message)
         .transform(Number)
         .pipe(z.number(message).min(min, message).max(max, message));
 }
 
 /** Text, never a number: 0, 00, 7 and 07 are four jerseys. */
-export const jerseyInput = z
+const jerseyInput = z
     .string()
-    .overwrite((text) => text.normalize("NFKC").replace(/^\s*#/, "").trim())
+    .overwrite((text) => asDigits(text).replace(/^#\s*/, ""))
     .regex(/^\d{1,3}$/, "Enter a number of 1 to 3 digits.");
 
 export const minPlaysInput = wholeNumber(0, 99);
 
-export const reasonInput = optional(
-    z.string().trim().max(MAX_REASON_LENGTH, `Use ${MAX_REASON_LENGTH} characters or fewer.`),
-);
+export const reasonInput = optional(tidied(visible, 200));
 
 export const teamInput = z.object({
     name: line(40).min(1, "Enter the team's name."),

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 
 import { lastCountedPlay } from "@/rules/game/tally";
+import { meetOpponent } from "@/testing/playedGame";
 import { scratchFile } from "@/testing/scratch";
 import { addTeam, inventPlayers, kickOff, openTestApp, runPlays } from "@/testing/testApp";
 
@@ -152,4 +153,26 @@ test("a late arrival joins the team, unless the team has given that jersey to an
 test("a minimum of 0 leaves nobody short", async () => {
     const { state } = await liveGame({ minPlays: 0 });
     expect(state().short.ours).toEqual([]);
+});
+
+test("an opponent who went out while our game was ended gets no play once it is reopened", async () => {
+    const { app, setField, setOpponentRoster, end, reopen, snap, state } = await liveGame();
+    const [hurt, fit] = await meetOpponent(app, 2);
+    await setField({ marks: { theirs: [hurt.id, fit.id] } });
+    await end();
+    await setOpponentRoster({ roster: { players: [{ ...hurt, status: "absent" }, fit] } });
+    await reopen();
+    await snap();
+
+    expect(state().game.plays[0].marks.theirs).toEqual([fit.id]);
+});
+
+test("a package cannot take another's name in other letter case", async () => {
+    const { savePackage, state } = await liveGame();
+    await savePackage({ name: "We punt", sides: ["ours"] });
+
+    await expect(savePackage({ name: " WE PUNT", sides: ["ours"] })).rejects.toMatchObject({
+        field: "name",
+    });
+    expect(state().game.packages).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { checkInput, lineupNameInput } from "../inputs";
+import { requireFreeName } from "../lineups";
 import { isAvailable } from "../players";
-import Refusal from "../Refusal";
 import { SIDES } from "./setup";
 import { requireState } from "./states";
 
@@ -14,14 +14,17 @@ export function availableAmong(roster, ids) {
         .map(({ id }) => id);
 }
 
+/** The same `field` if nothing changes, so that nothing is saved or drawn again. */
+export const withOnField = (field, side, ids) =>
+    sameIds(ids, field[side]) ? field : { ...field, [side]: ids };
+
 /** Replaces the field of each side that `marks` lists. Players who are out are skipped. */
 export function setField(game, { marks }) {
     if (game.state !== "live") return game;
     let { field } = game;
     for (const side of SIDES) {
         if (!marks[side]) continue;
-        const ids = availableAmong(game.rosters[side], marks[side]);
-        if (!sameIds(ids, field[side])) field = { ...field, [side]: ids };
+        field = withOnField(field, side, availableAmong(game.rosters[side], marks[side]));
     }
     return field === game.field ? game : { ...game, field };
 }
@@ -52,9 +55,7 @@ export function setQuarter(game, { quarter }) {
 export function savePackage(game, { id, name: typedName, sides }) {
     requireState(game, "live");
     const name = checkInput(lineupNameInput, typedName);
-    if (game.packages.some((other) => other.name === name)) {
-        throw new Refusal(`There is already a package named ${name}.`, { field: "name" });
-    }
+    requireFreeName(game.packages, { id, name });
     const marks = Object.fromEntries(sides.map((side) => [side, game.field[side]]));
     return { ...game, packages: [...game.packages, { id, name, marks }] };
 }

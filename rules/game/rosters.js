@@ -2,17 +2,18 @@ import { attendanceInput, checkInput, minPlaysInput, playerInput } from "../inpu
 import { inJerseyOrder, isAvailable, requireFreeJersey, requireRoomFor } from "../players";
 import Refusal from "../Refusal";
 import { noteChange } from "./changes";
-import { setField } from "./field";
+import { availableAmong, withOnField } from "./field";
 import { requireState } from "./states";
 
-// Setting the field again drops whoever has just gone out.
+// Whoever has just gone out leaves the field, also that of an ended game, which may be reopened.
 function withRoster(game, side, edits) {
     const roster = { ...game.rosters[side], ...edits };
     if (edits.players) roster.players = inJerseyOrder(edits.players);
-    return setField(
-        { ...game, rosters: { ...game.rosters, [side]: roster } },
-        { marks: game.field },
-    );
+    return {
+        ...game,
+        rosters: { ...game.rosters, [side]: roster },
+        field: withOnField(game.field, side, availableAmong(roster, game.field[side])),
+    };
 }
 
 function changePlayer(game, { playerId, kind, at }, after, extras = () => ({})) {

@@ -1,5 +1,5 @@
 export const FREE_GAMES = 3;
-export const OFFLINE_DAYS = 7;
+const OFFLINE_DAYS = 7;
 
 const OFFLINE_MS = OFFLINE_DAYS * 24 * 60 * 60 * 1000;
 

@@ -6,6 +6,8 @@ export const fullName = ({ firstName, lastName }) =>
 
 export const playerLabel = ({ jersey, firstName }) => `#${jersey} ${firstName}`;
 
+export const numberAndName = (player) => `#${player.jersey} ${fullName(player)}`;
+
 export const isAvailable = (player) => player.status === "available";
 
 /** By number, and 0 before 00, 7 before 07. */

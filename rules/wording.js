@@ -7,6 +7,9 @@ export const quarterName = (quarter) => (quarter > 4 ? "OT" : `Q${quarter}`);
 
 export const STATUS_NAMES = { available: "Available", absent: "Absent", injured: "Injured" };
 
+/** The day that a moment falls on by this device's clock, as stored: "2027-09-11". */
+export const calendarDay = (moment) => format(moment, "yyyy-MM-dd");
+
 /** A stored date such as 2027-09-11, as "Sep 11, 2027". */
 export const dateName = (isoDate) => format(parseISO(isoDate), "MMM d, yyyy");
 

@@ -14,6 +14,4 @@ function installIfMissing(folder) {
     writeFileSync(stampFile, stamp);
 }
 
-if (require.main === module) installIfMissing(path.resolve(process.argv[2] ?? "."));
-
-module.exports = { installIfMissing };
+installIfMissing(path.resolve(process.argv[2] ?? "."));

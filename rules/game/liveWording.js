@@ -1,23 +1,22 @@
-import { intervalToDuration } from "date-fns/intervalToDuration";
-
 import { jerseysOf, playerLabel } from "../players";
 import { counted } from "../wording";
-import { SIDES } from "./setup";
-import { isCounted, shortWithout } from "./tally";
+import { SIDES, sidesOf } from "./setup";
+import { isCounted, shortWithout, wasAdded } from "./tally";
 
 const DOUBLE_SNAP_MS = 2000;
 
 /** Time since a play as on a game clock, "0:18", or "2 h" once the seconds no longer matter. */
 export function clockSince(at, now) {
-    const { minutes = 0, seconds = 0 } = intervalToDuration({ start: at, end: Math.max(at, now) });
-    const hours = Math.floor((now - at) / 3_600_000);
-    return hours > 0 ? `${hours} h` : `${minutes}:${String(seconds).padStart(2, "0")}`;
+    const seconds = Math.max(0, Math.floor((now - at) / 1000));
+    const minutes = Math.floor(seconds / 60);
+    if (minutes >= 60) return `${Math.floor(minutes / 60)} h`;
+    return `${minutes}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
 /** Whether the newest play followed the one before too closely to be a play of its own. */
 export function snappedTwice(plays) {
     const pair = plays.slice(-2);
-    const bothSnaps = pair.every((play) => isCounted(play) && play.addedAfter === null);
+    const bothSnaps = pair.every((play) => isCounted(play) && !wasAdded(play));
     return pair.length === 2 && bothSnaps && pair[1].at - pair[0].at <= DOUBLE_SNAP_MS;
 }
 
@@ -25,8 +24,8 @@ export function snappedTwice(plays) {
 export function tooManyOnField(rosters, field) {
     const over = SIDES.filter((side) => field[side].length > rosters[side]?.playersPerSide);
     if (over.length === 0) return null;
-    const whose = over[0] === "theirs" ? "Theirs: " : "";
-    return `${whose}${over.map((side) => field[side].length).join(" + ")} on field`;
+    const lead = over[0] === "theirs" ? "Theirs: " : "";
+    return `${lead}${over.map((side) => field[side].length).join(" + ")} on field`;
 }
 
 export function undoQuestion({ rosters }, play) {
@@ -42,7 +41,7 @@ const whose = (rosters, side) => (side === "theirs" ? `${rosters.theirs.name}: `
 
 /** A sentence for each team that has players who would be short again without this play. */
 export const undoWarnings = ({ rosters }, play, tally) =>
-    SIDES.filter((side) => rosters[side]).flatMap((side) => {
+    sidesOf({ rosters }).flatMap((side) => {
         const names = shortWithout(play, side, rosters[side], tally.counts[side]).map(playerLabel);
         if (names.length === 0) return [];
         const each = names.length > 1 ? " each" : "";

@@ -4,6 +4,9 @@ import Refusal from "../Refusal";
 
 export const SIDES = ["ours", "theirs"];
 
+/** The sides that have a roster: ours, and theirs once a paired phone has sent it. */
+export const sidesOf = ({ rosters }) => SIDES.filter((side) => rosters[side]);
+
 /**
  * A game in setup. It copies what it needs from the team, so that later edits to the team never
  * change it. Games are immutable: a rule returns a new game that shares every untouched part.

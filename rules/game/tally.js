@@ -5,6 +5,9 @@ const NO_PLAYS = { plays: [], playsRun: 0, counts: { ours: new Map(), theirs: ne
 
 export const isCounted = (play) => play.status === "counted";
 
+/** Whether a play was entered afterwards, and not snapped. */
+export const wasAdded = (play) => play.addedAfter !== null;
+
 export const lastCountedPlay = (plays) => plays.findLast(isCounted) ?? null;
 
 /**

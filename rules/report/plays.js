@@ -1,16 +1,13 @@
-import { format } from "date-fns/format";
-
-import { SIDES } from "../game/setup";
-import { isCounted } from "../game/tally";
+import { sidesOf } from "../game/setup";
+import { isCounted, wasAdded } from "../game/tally";
 import { jerseysOf } from "../players";
-import { dateName, quarterName, timeOfDay } from "../wording";
+import { calendarDay, dateName, quarterName, timeOfDay } from "../wording";
 
-/** The sides that have a roster: ours, and theirs once a paired phone has sent it. */
-export const sidesOf = (game) => SIDES.filter((side) => game.rosters[side]);
+export { sidesOf };
 
 /** A time of day, with its date when that is not the game's, as for a correction made later. */
 export function momentName(game, at) {
-    const day = format(at, "yyyy-MM-dd");
+    const day = calendarDay(at);
     return day === game.date ? timeOfDay(at) : `${dateName(day)}, ${timeOfDay(at)}`;
 }
 
@@ -33,7 +30,7 @@ export const describePlay = (game, play) => ({
     time: momentName(game, play.at),
     quarter: play.quarter ? quarterName(play.quarter) : null,
     jerseys: jerseyLines(game, play.marks),
-    added: play.addedAfter === null ? null : `Added ${placeName(play.addedAfter)}`,
+    added: wasAdded(play) ? `Added ${placeName(play.addedAfter)}` : null,
     recall: isCounted(play)
         ? null
         : { reason: play.recallReason, time: momentName(game, play.recalledAt) },

@@ -1,7 +1,8 @@
+import { sidesOf } from "../game/setup";
 import { isCounted, playsNeeded, playsOf, tallyPlays } from "../game/tally";
 import { fullName, isAvailable } from "../players";
 import { counted, STATUS_NAMES } from "../wording";
-import { describePlay, sidesOf } from "./plays";
+import { describePlay } from "./plays";
 import { describeChanges } from "./trail";
 
 // More would not fit a one-line verdict, and the table names them all.

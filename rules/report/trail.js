@@ -1,14 +1,13 @@
 import { sameIds } from "../game/field";
 import { playNumbered } from "../game/plays";
-import { playsOf, tallyPlays } from "../game/tally";
-import { fullName, jerseysOf } from "../players";
+import { sidesOf } from "../game/setup";
+import { playsOf, tallyPlays, wasAdded } from "../game/tally";
+import { jerseysOf, numberAndName } from "../players";
 import { counted, STATUS_NAMES } from "../wording";
-import { jerseyLines, momentName, placeName, sidesOf } from "./plays";
+import { jerseyLines, momentName, placeName } from "./plays";
 
 const playerOf = (game, { playerId }) =>
     game.rosters.ours.players.find(({ id }) => id === playerId);
-
-const numberAndName = (player) => `#${player.jersey} ${fullName(player)}`;
 
 const withReason = (words, reason) => (reason ? `${words} (${reason})` : words);
 
@@ -31,8 +30,7 @@ function correctionOf(game, side, { before, after }) {
 // Read from the record as it stands, so that the figure agrees with the play numbers beside it.
 function playsBy(game, { playerId, afterPlay }) {
     const earlier = game.plays.filter(
-        ({ number, addedAfter }) =>
-            number <= afterPlay || (addedAfter !== null && addedAfter < afterPlay),
+        (play) => play.number <= afterPlay || (wasAdded(play) && play.addedAfter < afterPlay),
     );
     return playsOf(tallyPlays(earlier).counts.ours, playerId);
 }

@@ -13,7 +13,7 @@ const port = Number(process.env.PORT ?? 8080);
 async function start() {
     buildWebIfStale();
     const serveFile = sirv(WEB_FOLDER, { dev: true });
-    const suggestionBox = await startSuggestionBox();
+    const suggestionBox = startSuggestionBox();
 
     // Each port is an origin of its own, with a database of its own: two "phones".
     const phones = [port, port + 1].map((phonePort) =>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 
 import { useLook } from "@/components/base/theme";
+import { useDismissNotice } from "@/components/dialogs/hooks";
 import { useStores } from "@/stores/hooks";
 
 import screens from "./screens";
@@ -23,6 +24,7 @@ function firstRoutes(stores) {
 export default function Navigator() {
     const stores = useStores();
     const { scheme, colors } = useLook();
+    const dismissNotice = useDismissNotice();
     const [initialState] = useState(() => ({ routes: firstRoutes(stores) }));
     const theme = {
         ...DarkTheme,
@@ -39,6 +41,7 @@ export default function Navigator() {
         <NavigationContainer
             theme={theme}
             initialState={initialState}
+            onStateChange={dismissNotice}
             documentTitle={{ enabled: false }}
         >
             <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -3,10 +3,21 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native
 
 import layout from "@/assets/styles/layout";
 import { GAP, MARGIN, READING_WIDTH } from "@/assets/styles/measures";
+import { useNoticeMessage } from "@/components/dialogs/hooks";
+import Notice from "@/components/dialogs/Notice";
 
 import Ground from "./Ground";
 import IconButton from "./IconButton";
 import Label from "./Label";
+
+function ScreenNotice() {
+    const message = useNoticeMessage();
+    return message ? (
+        <View style={[styles.column, styles.footer]}>
+            <Notice message={message} />
+        </View>
+    ) : null;
+}
 
 /**
  * The frame of every screen but the live one: a header, content that scrolls, and a `footer` that
@@ -68,6 +79,7 @@ export default function Screen({
                 ) : (
                     <View style={layout.fill}>{children}</View>
                 )}
+                <ScreenNotice />
                 {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
             </KeyboardAvoidingView>
         </Ground>

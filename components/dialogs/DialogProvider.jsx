@@ -1,11 +1,11 @@
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import layout from "@/assets/styles/layout";
 
 import ConfirmSheet from "./ConfirmSheet";
-import { DialogContext } from "./hooks";
+import { DialogContext, NoticeMessageContext, useDismissNotice } from "./hooks";
 
 // A closing sheet shields the screen for longer than a double tap takes, so that the second tap
 // on "Remove play" cannot land on SNAP beneath it.
@@ -29,7 +29,7 @@ function Overlay({ closing, children }) {
 
 let sheetsOpened = 0;
 
-function dialogActions(setSheet, setClosingKey) {
+function dialogActions(setSheet, setClosingKey, dismissNotice) {
     function openSheet(Component, props) {
         const key = (sheetsOpened += 1);
         function onClose() {
@@ -37,6 +37,7 @@ function dialogActions(setSheet, setClosingKey) {
             setClosingKey(key);
         }
         Keyboard.dismiss();
+        dismissNotice();
         setSheet({ key, content: <Component {...props} onClose={onClose} /> });
     }
     const confirm = (question) =>
@@ -48,7 +49,9 @@ function dialogActions(setSheet, setClosingKey) {
 export default function DialogProvider({ children }) {
     const [sheet, setSheet] = useState(null);
     const [closingKey, setClosingKey] = useState(null);
-    const [actions] = useState(() => dialogActions(setSheet, setClosingKey));
+    const dismissNotice = useDismissNotice();
+    const [actions] = useState(() => dialogActions(setSheet, setClosingKey, dismissNotice));
+    const notice = use(NoticeMessageContext);
     const closing = sheet?.key === closingKey;
 
     useEffect(() => {
@@ -58,14 +61,19 @@ export default function DialogProvider({ children }) {
     }, [closing]);
 
     const covered = sheet !== null;
+    const sheetInFront = covered && !closing;
     return (
         <DialogContext value={actions}>
             <View collapsable={false} aria-hidden={covered} inert={covered} style={layout.fill}>
-                {children}
+                <NoticeMessageContext value={sheetInFront ? null : notice}>
+                    {children}
+                </NoticeMessageContext>
             </View>
             {sheet && (
                 <Overlay key={sheet.key} closing={closing}>
-                    {sheet.content}
+                    <NoticeMessageContext value={sheetInFront ? notice : null}>
+                        {sheet.content}
+                    </NoticeMessageContext>
                 </Overlay>
             )}
         </DialogContext>

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { use, useEffect } from "react";
 import {
     KeyboardAvoidingView,
     Pressable,
@@ -15,6 +15,9 @@ import { schemeStyles } from "@/components/base/theme";
 import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { onBackButton } from "@/device/backButton";
 
+import { NoticeMessageContext } from "./hooks";
+import Notice from "./Notice";
+
 const WIDTH = 560;
 
 /**
@@ -25,6 +28,7 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const { width } = useWindowDimensions();
+    const notice = use(NoticeMessageContext);
     useEffect(() => onBackButton(onClose), [onClose]);
     useAnnouncement(title);
 
@@ -46,6 +50,7 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
                     { width: Math.min(width, WIDTH), paddingBottom: insets.bottom + 12 },
                 ]}
             >
+                {notice ? <Notice message={notice} style={styles.notice} /> : null}
                 <ScrollView
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
@@ -77,6 +82,7 @@ const useStyles = schemeStyles((colors) =>
             borderColor: colors.outline,
             backgroundColor: colors.surface,
         },
+        notice: { margin: MARGIN, marginBottom: 0 },
         content: { gap: 12, padding: MARGIN, paddingBottom: GAP },
         actions: { flexDirection: "row", gap: GAP, paddingHorizontal: MARGIN, paddingTop: GAP },
     }),

@@ -13,8 +13,11 @@ export const NoticeMessageContext = createContext(null);
  */
 export const useDialogs = () => use(DialogContext);
 
-/** `notify(message)` shows a passing line at the top of the screen. */
-export const useNotify = () => use(NoticeContext);
+/** `notify(message)` shows a passing line. Raised in the same step as a navigation, it goes along. */
+export const useNotify = () => use(NoticeContext).notify;
+
+/** Returns a function that takes down the notice in view, for when the user moves on. */
+export const useDismissNotice = () => use(NoticeContext).dismissSeen;
 
 /** The message for this screen to show in a Notice, or null. */
 export function useNoticeMessage() {

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
 import { useDialogs } from "./hooks";
@@ -12,7 +12,8 @@ export default function useLeaveGuard(hasUnsavedTyping) {
     const { confirm } = useDialogs();
     const allowed = useRef(false);
 
-    usePreventRemove(hasUnsavedTyping, async ({ data }) => {
+    // Under another screen, such as the review of an import, that one does the asking.
+    usePreventRemove(useIsFocused() && hasUnsavedTyping, async ({ data }) => {
         const question = {
             title: "Discard what you entered?",
             confirmLabel: "Discard",

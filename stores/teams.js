@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import { checkInput, lineupInput, playerInput, teamInput } from "@/rules/inputs";
@@ -31,14 +32,12 @@ export function createTeamsStore({ database, now, newId }) {
         }
 
         // Each change is worked out from the squad that the one before it left.
-        let lastChange = Promise.resolve();
+        const inTurn = pLimit(1);
 
         async function changeSquad(teamId, statementsFor) {
-            const change = lastChange.then(async () =>
+            await inTurn(async () =>
                 database.commit(statementsFor(await stored.loadSquad(database, teamId))),
             );
-            lastChange = change.catch(() => {});
-            await change;
             await Promise.all([loadSquad(teamId), load()]);
         }
 

@@ -2,7 +2,9 @@ import { expect, test } from "@playwright/test";
 
 import { addTeam, inventPlayers, kickOff } from "@/testing/testApp";
 
+import { endGame } from "./support/record";
 import { button, expectAccessible, expectBoard, field, sheetClosed } from "./support/screen";
+import { openApp } from "./support/seed";
 import { buttonStarting, openTeam, problems } from "./support/teams";
 
 async function openNewGame(page, prepare = () => {}) {
@@ -103,6 +105,34 @@ test("a paired game goes to Pairing, and is no game until it starts", async ({ p
     await expect(page.getByRole("img", { name: "Games: 0" })).toBeVisible();
 });
 
+test("starting or reopening a game while another is live asks first", async ({ page }) => {
+    const matchup = (name) => page.getByRole("heading", { name: `Hawks vs ${name}` });
+    const question = page.getByRole("dialog", { name: "A game is still live" });
+    await openApp(page, async (app) => kickOff(app, (await addTeam(app)).teamId));
+    await button(page, "Back").click();
+    await buttonStarting(page, "Hawks").click();
+    async function startAgainstBears() {
+        await button(page, "New Game").click();
+        await field(page, "Opponent").fill("Bears");
+        await button(page, "Start").click();
+    }
+
+    await startAgainstBears();
+    await buttonStarting(question, "Resume Hawks vs Eagles").click();
+    await expect(matchup("Eagles")).toBeVisible();
+    await button(page, "Back").click();
+    await expect(page.getByRole("img", { name: "Games: 1" })).toBeVisible();
+
+    await startAgainstBears();
+    await button(question, "Start anyway").click();
+    await expect(matchup("Bears")).toBeVisible();
+
+    await endGame(page);
+    await button(page, "Reopen").click();
+    await buttonStarting(question, "Resume Hawks vs Eagles").click();
+    await expect(matchup("Eagles")).toBeVisible();
+});
+
 // At both moments it is September 11 on the field, and another day in UTC.
 for (const [timezoneId, moment] of [
     ["Pacific/Honolulu", "2027-09-12T09:30:00Z"],
@@ -116,7 +146,9 @@ for (const [timezoneId, moment] of [
             await openNewGame(page);
             await button(page, "Date, Sep 11, 2027").click();
             await expect(page.getByRole("dialog")).toContainText("September 2027");
-            await page.getByTestId("react-native-paper-dates-day-2027-8-30").click();
+            const day = page.getByTestId("react-native-paper-dates-day-2027-8-30");
+            expect((await day.boundingBox()).width).toBeCloseTo(48, 0);
+            await day.click();
             await sheetClosed(page);
             await button(page, "Start").click();
             await expectBoard(page, { playsRun: 0 });

@@ -9,12 +9,12 @@ import Screen from "@/components/base/Screen";
 import { useDialogs } from "@/components/dialogs/hooks";
 import UnsavedTap from "@/components/live/UnsavedTap";
 import AttendanceSheet from "@/components/roster/AttendanceSheet";
+import PlayerSheet from "@/components/roster/PlayerSheet";
 import { playsOf } from "@/rules/game/tally";
 import { fullName, isAvailable } from "@/rules/players";
 import { counted, STATUS_NAMES } from "@/rules/wording";
 import { useGame, useStores, useTeams } from "@/stores/hooks";
 
-import GamePlayerSheet from "./GamePlayerSheet";
 import MinimumSheet from "./MinimumSheet";
 
 function PlayerRow({ player, detail, ...rest }) {
@@ -44,7 +44,7 @@ function Roster() {
     const notInGame = teamPlayers.filter(({ id }) => !players.some((player) => player.id === id));
 
     const fixPlayer = (player) =>
-        openSheet(GamePlayerSheet, {
+        openSheet(PlayerSheet, {
             title: "Fix number or name",
             note: "This changes only this game, and is listed in its record.",
             player,
@@ -65,7 +65,7 @@ function Roster() {
         });
 
     const addPlayer = (teamPlayer) =>
-        openSheet(GamePlayerSheet, {
+        openSheet(PlayerSheet, {
             title: "Add late arrival",
             note: teamPlayer
                 ? "They join this game from now on."

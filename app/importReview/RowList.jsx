@@ -8,11 +8,11 @@ import Note from "@/components/base/Note";
 import { screenContent } from "@/components/base/Screen";
 import { useDialogs } from "@/components/dialogs/hooks";
 import { playerValues } from "@/components/roster/PlayerFields";
+import PlayerSheet from "@/components/roster/PlayerSheet";
 import { includedRows, isGuess, isOnTeam } from "@/rules/roster/review";
 import { counted } from "@/rules/wording";
 
 import ReviewRow from "./ReviewRow";
-import RowSheet from "./RowSheet";
 
 // A web page brings its menus and footers along. More such lines than this start folded away.
 const FEW_LINES = 8;
@@ -60,8 +60,13 @@ export default function RowList({ rows, players, flags, onChange }) {
     ];
 
     function edit(row) {
-        const onSave = (player) => onChange([row], { ...playerValues(player), include: true });
-        openSheet(RowSheet, { row, onSave });
+        openSheet(PlayerSheet, {
+            title: "Edit row",
+            saveLabel: "Done",
+            player: row,
+            note: row.source && `Read from: ${row.source}`,
+            onSave: (player) => onChange([row], { ...playerValues(player), include: true }),
+        });
     }
 
     return (

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -14,8 +13,7 @@ export default function PastePlayers({ navigation, route }) {
     const { teamId } = route.params;
     const [text, setText] = useState("");
     const [problem, setProblem] = useState(null);
-    // Once the review is in front, it is the one to ask before anything is discarded.
-    useLeaveGuard(useIsFocused() && text.trim() !== "");
+    useLeaveGuard(text.trim() !== "");
 
     function review() {
         try {

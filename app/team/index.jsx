@@ -30,7 +30,11 @@ function TeamDetail({ team, players }) {
             {liveGames
                 .filter((game) => game.teamId === teamId)
                 .map((game) => (
-                    <LiveGameRow key={game.id} game={game} />
+                    <LiveGameRow
+                        key={game.id}
+                        game={game}
+                        onPress={() => navigation.navigate("Live", { gameId: game.id })}
+                    />
                 ))}
             <TeamBoard team={team} />
             <TeamRoster teamId={teamId} players={players} />

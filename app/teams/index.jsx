@@ -49,7 +49,11 @@ export default function Teams({ navigation }) {
                 }
             >
                 {liveGames.map((game) => (
-                    <LiveGameRow key={game.id} game={game} />
+                    <LiveGameRow
+                        key={game.id}
+                        game={game}
+                        onPress={() => navigation.navigate("Live", { gameId: game.id })}
+                    />
                 ))}
                 {teams.map((team) => (
                     <TeamCard

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
@@ -9,17 +8,16 @@ import Panel from "@/components/base/Panel";
 import Screen from "@/components/base/Screen";
 import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
 import NumberAndName from "@/components/imports/NumberAndName";
+import PlayerFields from "@/components/roster/PlayerFields";
 import { fullName } from "@/rules/players";
 import { counted } from "@/rules/wording";
 
-import NextPlayerFields from "./NextPlayerFields";
 import useTypedPlayers from "./useTypedPlayers";
 
 export default function TypePlayers({ navigation, route }) {
     const { teamId } = route.params;
-    const { players, form, add, remove, finish } = useTypedPlayers();
-    // Once the review is in front, it is the one to ask before anything is discarded.
-    useLeaveGuard(useIsFocused() && (players.length > 0 || form.isDirty));
+    const { players, form, remove, finish } = useTypedPlayers();
+    useLeaveGuard(players.length > 0 || form.isDirty);
 
     async function review() {
         const rows = await finish();
@@ -34,7 +32,7 @@ export default function TypePlayers({ navigation, route }) {
                     <Button
                         label="Next player"
                         maxScale={1.4}
-                        onPress={add}
+                        onPress={form.submit}
                         style={styles.action}
                     />
                     <Button
@@ -47,7 +45,7 @@ export default function TypePlayers({ navigation, route }) {
                 </View>
             }
         >
-            <NextPlayerFields form={form} onDone={add} />
+            <PlayerFields form={form} autoFocus />
             {players.length > 0 && <Heading>{counted(players.length, "player")} so far</Heading>}
             {[...players].reverse().map((player, index) => (
                 <Panel key={players.length - index} style={[layout.row, styles.typed]}>

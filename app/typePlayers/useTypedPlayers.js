@@ -42,8 +42,7 @@ export default function useTypedPlayers() {
 
     return {
         players,
-        form: { control, setFocus, isDirty: formState.isDirty },
-        add,
+        form: { control, setFocus, submit: add, isDirty: formState.isDirty },
         remove,
         finish,
     };

@@ -53,6 +53,7 @@ export default [
         ],
         notes: [
             "Absent and injured players are left out of every count. The record lists them with their reason.",
+            "If another game is still live, you are asked first. **Resume** goes back to it, and **Start anyway** keeps both live.",
         ],
     },
 ];

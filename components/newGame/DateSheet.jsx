@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { PaperProvider, useTheme } from "react-native-paper";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
 
-import { MARGIN } from "@/assets/styles/measures";
+import { MARGIN, TARGET } from "@/assets/styles/measures";
 import Icon from "@/components/base/Icon";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
@@ -13,6 +13,9 @@ import { calendarDay } from "./calendarDay";
 registerTranslation("en", en);
 
 const YEARS_AROUND = 2;
+// The library's days are 46 points across, and it has no setting for that.
+const ZOOM = TARGET / 46;
+const SIX_WEEKS = 424;
 
 // Paper's own glyphs reach a screen reader as pictures without a name.
 const OUR_ICONS = { icon: ({ name, size }) => <Icon name={name} size={size} /> };
@@ -39,23 +42,30 @@ export default function DateSheet({ day, onPick, onClose }) {
             onClose={onClose}
             actions={<SheetButton label="Cancel" onPress={onClose} />}
         >
-            <View testID="calendar" style={styles.calendar}>
-                <PaperProvider theme={forSunlight(theme)} settings={OUR_ICONS}>
-                    <Calendar
-                        locale="en"
-                        mode="single"
-                        date={shown}
-                        startYear={shown.getFullYear() - YEARS_AROUND}
-                        endYear={shown.getFullYear() + YEARS_AROUND}
-                        onChange={pick}
-                    />
-                </PaperProvider>
+            <View style={styles.frame}>
+                <View testID="calendar" style={styles.calendar}>
+                    <PaperProvider theme={forSunlight(theme)} settings={OUR_ICONS}>
+                        <Calendar
+                            locale="en"
+                            mode="single"
+                            date={shown}
+                            startYear={shown.getFullYear() - YEARS_AROUND}
+                            endYear={shown.getFullYear() + YEARS_AROUND}
+                            onChange={pick}
+                        />
+                    </PaperProvider>
+                </View>
             </View>
         </Sheet>
     );
 }
 
 const styles = StyleSheet.create({
-    // Tall enough for six weeks, and wide enough for seven days on the smallest phone.
-    calendar: { height: 424, marginHorizontal: -MARGIN },
+    frame: {
+        height: SIX_WEEKS * ZOOM,
+        marginHorizontal: -MARGIN,
+        alignItems: "center",
+        justifyContent: "center",
+    },
+    calendar: { width: `${100 / ZOOM}%`, height: SIX_WEEKS, transform: [{ scale: ZOOM }] },
 });

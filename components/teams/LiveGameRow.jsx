@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
@@ -10,14 +9,13 @@ import { schemeStyles } from "@/components/base/theme";
 import { dateName } from "@/rules/wording";
 
 /** The way back into a game that is still being counted. */
-export default function LiveGameRow({ game: { id, teamName, opponent, date } }) {
+export default function LiveGameRow({ game: { teamName, opponent, date }, onPress }) {
     const styles = useStyles();
-    const navigation = useNavigation();
     const title = `${teamName} vs ${opponent}`;
     return (
         <Tappable
             aria-label={`Resume ${title}, ${dateName(date)}`}
-            onPress={() => navigation.navigate("Live", { gameId: id })}
+            onPress={onPress}
             style={[layout.row, styles.row]}
         >
             <View style={layout.fill}>

@@ -7,8 +7,8 @@ import EmptyState from "@/components/base/EmptyState";
 import { useDialogs } from "@/components/dialogs/hooks";
 import JerseyGrid from "@/components/roster/JerseyGrid";
 
-import PlayerSheet from "./PlayerSheet";
 import SectionHeading from "./SectionHeading";
+import TeamPlayerSheet from "./TeamPlayerSheet";
 
 export default function TeamRoster({ teamId, players }) {
     const navigation = useNavigation();
@@ -43,7 +43,7 @@ export default function TeamRoster({ teamId, players }) {
             <JerseyGrid
                 label="Roster"
                 players={players}
-                onPress={(player) => openSheet(PlayerSheet, { teamId, player })}
+                onPress={(player) => openSheet(TeamPlayerSheet, { teamId, player })}
             />
         </>
     );

@@ -9,7 +9,7 @@ import Panel from "@/components/base/Panel";
 
 import { PRODUCTS } from "./wording";
 
-export default function Offer({ product, owned, disabled, onBuy }) {
+export default function Offer({ product, owned, isMain, disabled, onBuy }) {
     const { name, icon, gives } = PRODUCTS[product.id];
     return (
         <Panel>
@@ -24,7 +24,7 @@ export default function Offer({ product, owned, disabled, onBuy }) {
                 <Note icon="check-circle">{`You own ${name}`}</Note>
             ) : (
                 <Button
-                    kind="chosen"
+                    kind={isMain ? "go" : "plain"}
                     label={`Buy ${name} for ${product.price}`}
                     disabled={disabled}
                     onPress={onBuy}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
@@ -8,47 +8,36 @@ import Label from "@/components/base/Label";
 import Note from "@/components/base/Note";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
-import { announce } from "@/device/announce";
 import { usePurchases } from "@/stores/hooks";
 
 import Offer from "./Offer";
+import useShop from "./useShop";
 import { OUTCOMES } from "./wording";
 
-/** `reason` says why a game could not start, and is shown until something more is owned. */
-export default function UpgradeSheet({ reason, onClose }) {
-    const { owned, chargesMoney, getProducts, purchase, restore, refresh } = usePurchases(
-        (state) => state,
-    );
-    const [products, setProducts] = useState(null);
-    const [attempt, setAttempt] = useState(0);
-    const [outcome, setOutcome] = useState(null);
-    const [waiting, setWaiting] = useState(false);
-    const [unlocked, setUnlocked] = useState(false);
-    const asking = useRef(false);
+/**
+ * `blocked` is `{ game, reason, onStart }` for a game that may not start. Once enough is owned,
+ * the sheet stops selling and offers to start it.
+ */
+export default function UpgradeSheet({ blocked, onClose }) {
+    const { owned, chargesMoney, requireAllowance } = usePurchases((state) => state);
+    const [reason, setReason] = useState(blocked?.reason);
+    const { products, outcome, waiting, reload, buy, restore } = useShop(async () => {
+        if (!blocked) return;
+        await requireAllowance(blocked.game).then(
+            () => setReason(null),
+            (refusal) => setReason(refusal.message),
+        );
+    });
 
-    useEffect(() => {
-        refresh();
-        getProducts().then(setProducts, () => setOutcome("unreachable"));
-    }, [getProducts, refresh, attempt]);
-
-    function reload() {
-        setOutcome(null);
-        setAttempt(attempt + 1);
+    function start() {
+        onClose();
+        blocked.onStart();
     }
 
-    async function askStore(action) {
-        if (asking.current) return;
-        asking.current = true;
-        setWaiting(true);
-        const result = await action();
-        asking.current = false;
-        setWaiting(false);
-        setOutcome(result);
-        if (result === "success" || result === "restored") setUnlocked(true);
-        announce(OUTCOMES[result].message);
-    }
-
+    const mayStart = Boolean(blocked) && !reason;
     const nothingForSale = products?.length === 0;
+    const offers = mayStart ? products?.filter(({ id }) => owned[id]) : products;
+    const nextToBuy = products?.find(({ id }) => !owned[id]);
     const { message, ...look } = OUTCOMES[outcome] ?? {};
     return (
         <Sheet
@@ -59,32 +48,41 @@ export default function UpgradeSheet({ reason, onClose }) {
                     {message && <Note {...look}>{message}</Note>}
                     <View style={layout.row}>
                         <SheetButton label="Close" onPress={onClose} />
-                        {!nothingForSale && (
+                        {mayStart && (
+                            <SheetButton
+                                kind="go"
+                                icon="whistle"
+                                label="Start game"
+                                onPress={start}
+                            />
+                        )}
+                        {!mayStart && !nothingForSale && (
                             <SheetButton
                                 kind="plain"
                                 label="Restore purchases"
                                 disabled={waiting}
-                                onPress={() => askStore(restore)}
+                                onPress={restore}
                             />
                         )}
                     </View>
                 </View>
             }
         >
-            {reason && !unlocked ? <Label kind="strong">{reason}</Label> : null}
+            {reason ? <Label kind="strong">{reason}</Label> : null}
             {!products && !outcome && <ActivityIndicator aria-label="Loading prices" />}
-            {!products && outcome && <Button label="Show prices" onPress={reload} />}
+            {!products && outcome && !mayStart && <Button label="Show prices" onPress={reload} />}
             {nothingForSale && <Note>Purchases are not available in this version of the app.</Note>}
             {products?.length > 0 && !chargesMoney && (
                 <Note icon="flask-outline">This is a test version. No money is charged.</Note>
             )}
-            {products?.map((product) => (
+            {offers?.map((product) => (
                 <Offer
                     key={product.id}
                     product={product}
                     owned={owned[product.id]}
+                    isMain={product === nextToBuy}
                     disabled={waiting}
-                    onBuy={() => askStore(() => purchase(product.id))}
+                    onBuy={() => buy(product.id)}
                 />
             ))}
             <Label kind="small" tone="onSurfaceVariant">

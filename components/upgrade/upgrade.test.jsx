@@ -11,13 +11,14 @@ beforeEach(() => void Object.assign(services, testServices()));
 
 const shown = async (words) => expect(await screen.findByText(words)).toBeOnTheScreen();
 
-async function startFourthGame() {
+async function startFourthGame({ paired } = {}) {
     const { user } = await launchApp(async (app) =>
         spendFreeGames(app, (await addTeam(app)).teamId),
     );
     await pressButton(/^Hawks/);
     await pressButton("New Game");
     await user.paste(await screen.findByLabelText("Opponent"), "Owls");
+    if (paired) await user.press(screen.getByRole("switch", { name: "Paired game" }));
     await pressButton("Start");
     await shown(/You have used your 3 free games/);
 }
@@ -37,11 +38,17 @@ test("each outcome of a purchase has its message, and only success lets the game
     services.billingSwitches.outcome = "success";
     await pressButton(/^Buy Pro/);
     await shown(/Purchase complete/);
-    await pressButton("Close");
+    await pressButton("Start game");
     await sheetClosed();
-    await pressButton("Start");
     expect(await screen.findByTestId("snap")).toBeOnTheScreen();
     await shown(/vs Owls/);
+});
+
+test("Pro alone does not start a paired game, and the sheet says what is missing", async () => {
+    await startFourthGame({ paired: true });
+    await pressButton(/^Buy Pro/);
+    await shown(/A paired game needs the paired-mode unlock/);
+    expect(screen.queryByRole("button", { name: "Start game" })).toBeNull();
 });
 
 test("with the store out of reach the sheet says so, and can ask again", async () => {

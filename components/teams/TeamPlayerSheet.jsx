@@ -1,10 +1,6 @@
 import Button from "@/components/base/Button";
-import Label from "@/components/base/Label";
-import useCheckedForm from "@/components/base/useCheckedForm";
-import FormSheet from "@/components/dialogs/FormSheet";
 import { useAttempt, useDialogs } from "@/components/dialogs/hooks";
-import PlayerFields, { playerValues } from "@/components/roster/PlayerFields";
-import { playerInput } from "@/rules/inputs";
+import PlayerSheet from "@/components/roster/PlayerSheet";
 import { playerLabel } from "@/rules/players";
 import { useTeams } from "@/stores/hooks";
 
@@ -20,19 +16,11 @@ const ARCHIVE = {
 };
 
 /** Edits a player of the team's roster, or takes them off it. */
-export default function PlayerSheet({ teamId, player, onClose }) {
+export default function TeamPlayerSheet({ teamId, player, onClose }) {
     const editPlayer = useTeams((state) => state.editPlayer);
     const removePlayer = useTeams((state) => state.removePlayer);
     const { confirm } = useDialogs();
     const attempt = useAttempt();
-    const form = useCheckedForm({
-        schema: playerInput,
-        values: playerValues(player),
-        async save(edited) {
-            await editPlayer(teamId, player.id, edited);
-            onClose();
-        },
-    });
     const { verb, icon, message } = player.hasRecords ? ARCHIVE : DELETE;
 
     async function remove() {
@@ -43,14 +31,14 @@ export default function PlayerSheet({ teamId, player, onClose }) {
     }
 
     return (
-        <FormSheet title={`Edit ${playerLabel(player)}`} form={form} onClose={onClose}>
-            <PlayerFields form={form} />
-            {player.hasRecords && (
-                <Label kind="small" tone="onSurfaceVariant">
-                    Games already started keep the old number and name.
-                </Label>
-            )}
+        <PlayerSheet
+            title={`Edit ${playerLabel(player)}`}
+            player={player}
+            note={player.hasRecords && "Games already started keep the old number and name."}
+            onSave={(edited) => editPlayer(teamId, player.id, edited)}
+            onClose={onClose}
+        >
             <Button icon={icon} label={`${verb} player`} onPress={remove} />
-        </FormSheet>
+        </PlayerSheet>
     );
 }

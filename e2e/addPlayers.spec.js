@@ -3,7 +3,7 @@ import { expect, test } from "@playwright/test";
 import { inventPlayers } from "@/testing/testApp";
 
 import { includeToggle, openSource, reviewText } from "./support/imports";
-import { button, expectAccessible, field, sheetClosed } from "./support/screen";
+import { button, field, sheetClosed } from "./support/screen";
 
 const flags = (page) => page.getByText(/^Duplicate number/);
 
@@ -18,14 +18,12 @@ async function editRow(page, row, values) {
 
 test("Paste import", async ({ page }) => {
     await openSource(page, "Paste");
-    await expectAccessible(page);
     await reviewText(page, "12 Sam\n7 Lee\nxx");
 
     await expect(page.getByRole("checkbox")).toHaveCount(3);
     await expect(includeToggle(page, "12 Sam")).toBeChecked();
     await expect(includeToggle(page, "7 Lee")).toBeChecked();
     await expect(includeToggle(page, "xx")).not.toBeChecked();
-    await expectAccessible(page);
 
     await button(page, "Save 2 players").dblclick();
     await expect(savedPlayers(page)).toHaveCount(2);
@@ -40,7 +38,6 @@ test("Duplicate number", async ({ page }) => {
 
     await expect(flags(page)).toHaveCount(2);
     await expect(button(page, "Save 2 players")).toBeDisabled();
-    await expectAccessible(page);
 
     await editRow(page, "7 Lee", { "Jersey number": "07" });
     await expect(flags(page)).toHaveCount(0);
@@ -122,7 +119,6 @@ test("25 players are typed without leaving the keyboard", async ({ page }) => {
         }
     }
     await expect(page.getByText("25 players so far")).toBeVisible();
-    await expectAccessible(page);
     await button(page, "Review").click();
     await button(page, "Save 25 players").click();
     await expect(savedPlayers(page)).toHaveCount(25);

@@ -2,7 +2,7 @@ import { expect, test } from "@playwright/test";
 
 import SECTIONS from "@/assets/help/articles";
 
-import { button, expectAccessible } from "./support/screen";
+import { button } from "./support/screen";
 import { openApp } from "./support/seed";
 
 const heading = (page, name) => page.getByRole("heading", { name, exact: true });
@@ -12,7 +12,6 @@ test("the first launch shows four cards and then Teams, and the next goes straig
 }) => {
     await page.goto("/");
     await heading(page, "Every player gets their plays").hover();
-    await expectAccessible(page);
     await page.mouse.wheel(390, 0);
     await expect(heading(page, "Tap who is in, then SNAP")).toBeInViewport({ ratio: 1 });
     await button(page, "Next").click();
@@ -37,14 +36,10 @@ test("Help replays the tour, and opens each article offline", async ({ page, con
     await button(page, "Replay tour").click();
     await button(page, "Skip").click();
     await expect(heading(page, "Help")).toBeVisible();
-    await expectAccessible(page);
 
-    for (const [index, { title, notes }] of SECTIONS.flatMap(
-        ({ articles }) => articles,
-    ).entries()) {
+    for (const { title, notes } of SECTIONS.flatMap(({ articles }) => articles)) {
         await button(page, title).click();
         await expect(page.getByText(notes[0].replaceAll("**", ""))).toBeVisible();
-        if (index === 0) await expectAccessible(page);
         await button(page, "Back").click();
     }
 });

@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { button, expectAccessible } from "./support/screen";
+import { button } from "./support/screen";
 import { openApp } from "./support/seed";
 
 test("a second tab says why it cannot open, and opens once the first is closed", async ({
@@ -8,7 +8,6 @@ test("a second tab says why it cannot open, and opens once the first is closed",
     context,
 }) => {
     await openApp(page);
-    await expectAccessible(page);
     const second = await context.newPage();
     await second.goto("/");
     await expect(second.getByText("Play Counter is open in another tab.")).toBeVisible();

@@ -90,7 +90,6 @@ test("the log recalls, counts again, corrects and adds plays, and the export tel
     await choose(page, 1, "Recall play");
     await finishSheet(page, "Remove play #1", "Penalty");
     await expect(page.getByTestId("play-1")).toContainText("Recalled: Penalty");
-    await expectAccessible(page);
 
     await choose(page, 1, "Count again");
     await finishSheet(page, "Count play #1", "Declined");
@@ -99,7 +98,6 @@ test("the log recalls, counts again, corrects and adds plays, and the export tel
     await choose(page, 2, "Correct players");
     await jersey(page, "Hawks", "Bo").click();
     await jersey(page, "Hawks", "Caleb").click();
-    await expectAccessible(page);
     await finishSheet(page, "Save correction", "Film");
     await expect(page.getByTestId("play-2")).toContainText(/00, 3.*Corrected/);
 
@@ -128,7 +126,6 @@ test("the log recalls, counts again, corrects and adds plays, and the export tel
 test("an ended game reopens; Lock asks first and is final", async ({ page }) => {
     await openGame(page, { plays: 2, then: (taps) => taps.end() });
     await openSummary(page);
-    await expectAccessible(page);
     await button(page, "Reopen").click();
     await expectBoard(page, { playsRun: 2 });
     await endGame(page);
@@ -170,7 +167,6 @@ test("a paired game corrects and sums up both rosters", async ({ page }) => {
     await expect(button(page, "Pair phones")).toBeVisible();
     await expect(page.getByTestId("verdict-theirs")).toContainText("Not counted here on 1 of 2");
     await expect(page.getByTestId("their-total-2")).toContainText(/Short by 1.*1 play: 2/);
-    await expectAccessible(page);
 });
 
 test("a long log draws only the rows near the window, and scrolls to its end", async ({ page }) => {

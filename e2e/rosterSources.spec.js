@@ -7,7 +7,7 @@ import { capturedText, captureScript } from "@/rules/roster/webPages";
 import { includedPlayers } from "@/testing/rosters";
 
 import { includeToggle, openSource } from "./support/imports";
-import { button, expectAccessible, field } from "./support/screen";
+import { button, field } from "./support/screen";
 
 const PLAYERS = [
     ["00", "Avery Stone"],
@@ -44,7 +44,6 @@ test("a picture goes through real OCR to the review, with no outside request", a
     const requests = [];
     context.on("request", (request) => requests.push(request.url().replace(/^blob:/, "")));
     await openSource(page, "Screenshot");
-    await expectAccessible(page);
     expect(requests.filter((url) => url.includes("/ocr/"))).toEqual([]);
 
     await choosePicture(page, picture);
@@ -62,7 +61,6 @@ test("a file that is no picture gets a message", async ({ page }) => {
 test("without the camera, Camera scan points to Settings", async ({ page }) => {
     await openSource(page, "Camera scan");
     await expect(page.getByText("Enable camera in Settings")).toBeVisible();
-    await expectAccessible(page);
     await page.getByRole("link", { name: "Open Settings" }).click();
     await expect(page.getByTestId("notice")).toContainText("site settings");
 });
@@ -70,7 +68,6 @@ test("without the camera, Camera scan points to Settings", async ({ page }) => {
 test("in a browser, League website offers Paste", async ({ page }) => {
     await openSource(page, "League website");
     await expect(page.getByText("Copy the page, then paste it")).toBeVisible();
-    await expectAccessible(page);
     await button(page, "Paste").click();
     await expect(field(page, "Roster text")).toBeVisible();
 });

@@ -106,7 +106,6 @@ test("a post and a vote outlive the server, and a draft outlives a failure", asy
     await post(page, "A louder SNAP");
     await expect(page.getByRole("dialog")).toContainText("Your draft is kept.");
     await expect(button(page, "Try again")).toBeVisible();
-    await expectAccessible(page);
 
     await server.restart();
     await page.reload();

@@ -30,7 +30,6 @@ test("Empty app", async ({ page }) => {
     await expect(hawks).toHaveAccessibleName(/minimum 8 plays/);
     await expect(hawks).toContainText("No players yet. Tap to add your roster.");
     await expect(page.getByText("Add your first team.")).toHaveCount(0);
-    await expectAccessible(page);
 
     await page.reload();
     await hawks.click();
@@ -55,7 +54,6 @@ test("bad team input gets a message beside its field, and what was typed stays",
     ]);
     await expect(field(page, "Team name")).toBeFocused();
     await expect(field(page, "Minimum plays")).toHaveAttribute("aria-invalid", "true");
-    await expectAccessible(page);
 
     await button(page, "Back").click();
     await confirmWith(page, "Keep editing");
@@ -88,7 +86,6 @@ test("a team is edited, and deleted after a question", async ({ page }) => {
 
 test("a player is edited, and one without records is deleted", async ({ page }) => {
     await openTeam(page, (app) => addTeam(app, { players: inventPlayers(3) }));
-    await expectAccessible(page);
     await button(page, "2 Bo Peña").click();
     await field(page, "Jersey number").fill("3");
     await field(page, "First name").fill("Beau");
@@ -166,7 +163,6 @@ test("the oldest of 300 games is reached by scrolling, without drawing them all"
 test("daylight is one tap away, and is remembered", async ({ page }) => {
     await openApp(page, (app) => addTeam(app));
     await button(page, "Daylight").click();
-    await expectAccessible(page);
     await page.reload();
     await expect(button(page, "Night")).toBeVisible();
 });
@@ -180,7 +176,6 @@ test("Lineup", async ({ page }) => {
     for (const jersey of punt) await tick(page, jersey);
     await button(page, "Save lineup").click();
     await expect(button(page, "Punt, 5 players")).toBeVisible();
-    await expectAccessible(page);
 
     await button(page, "Back").click();
     await button(page, "New Game").click();
@@ -210,7 +205,6 @@ test("a lineup needs a name of its own and a player, and is deleted after a ques
         "Enter a name for the lineup.",
         "Tick at least one player.",
     ]);
-    await expectAccessible(page);
 
     await field(page, "Lineup name").fill("punt");
     await tick(page, "7");

@@ -18,7 +18,6 @@ const useStyles = schemeStyles((colors) =>
             top: -1,
             left: -1,
             padding: 1.5,
-            overflow: "hidden",
             borderTopLeftRadius: RADIUS - 3,
             borderBottomRightRadius: 8,
             backgroundColor: colors.lampGreen,

@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { RADIUS } from "@/assets/styles/measures";
-import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
@@ -10,9 +9,9 @@ import { schemeStyles } from "@/components/base/theme";
 import useNeedsEntry from "./useNeedsEntry";
 
 /** One of the three neediest players, in the closed drawer. */
-export default function NeedsChip({ side, player, needs, disabled }) {
+export default function NeedsChip({ side, player, disabled }) {
     const styles = useStyles();
-    const { onField, tappable } = useNeedsEntry(side, player, needs);
+    const { onField, needs, tappable } = useNeedsEntry(side, player);
     const tone = onField ? "onPrimaryContainer" : "onSurface";
     return (
         <Tappable
@@ -24,18 +23,13 @@ export default function NeedsChip({ side, player, needs, disabled }) {
                 <Label kind="jersey" size={22} maxScale={1} tone={onField ? tone : "jersey"}>
                     {player.jersey}
                 </Label>
-                {onField && <Icon name="check-bold" size={14} tone={tone} />}
                 <Label size={13} maxScale={1.1} tone={tone} numberOfLines={1} style={layout.shrink}>
-                    {onField ? "on" : player.firstName}
+                    {player.firstName}
                 </Label>
             </View>
-            <Label
-                kind="strong"
-                size={13}
-                maxScale={1.1}
-                tone={tone}
-                numberOfLines={1}
-            >{`needs ${needs}`}</Label>
+            <Label kind="title" size={15} maxScale={1} tone={tone} numberOfLines={1}>
+                {onField ? `on · ${needs} left` : `needs ${needs}`}
+            </Label>
         </Tappable>
     );
 }

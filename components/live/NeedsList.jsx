@@ -1,11 +1,13 @@
 import { FlatList } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import layout from "@/assets/styles/layout";
 import { useGame } from "@/stores/hooks";
 
 import NeedsRow, { NEEDS_ROW_HEIGHT } from "./NeedsRow";
+import { neediestFirst } from "./playerState";
 
-const idOf = ({ player }) => player.id;
+const idOf = (player) => player.id;
 const placeOf = (_, index) => ({
     index,
     length: NEEDS_ROW_HEIGHT,
@@ -14,16 +16,16 @@ const placeOf = (_, index) => ({
 
 /** Every short player. The order changes on a snap or a recall, never on a toggle. */
 export default function NeedsList({ side }) {
-    const short = useGame((state) => state.short[side]);
+    const players = useGame(useShallow((state) => neediestFirst(state, side)));
     return (
         <FlatList
             testID="needs-list"
-            data={short}
+            data={players}
             keyExtractor={idOf}
             getItemLayout={placeOf}
             initialNumToRender={8}
             windowSize={3}
-            renderItem={({ item }) => <NeedsRow side={side} {...item} />}
+            renderItem={({ item }) => <NeedsRow side={side} player={item} />}
             style={layout.fill}
         />
     );

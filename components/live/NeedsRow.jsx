@@ -12,9 +12,9 @@ import useNeedsEntry from "./useNeedsEntry";
 
 export const NEEDS_ROW_HEIGHT = 52;
 
-function NeedsRow({ side, player, needs }) {
+function NeedsRow({ side, player }) {
     const styles = useStyles();
-    const { onField, tappable } = useNeedsEntry(side, player, needs);
+    const { onField, needs, tappable } = useNeedsEntry(side, player);
     return (
         <Tappable {...tappable} style={styles.row}>
             <Label kind="jersey" maxScale={1} tone="jersey" style={styles.jersey}>
@@ -38,7 +38,7 @@ function NeedsRow({ side, player, needs }) {
     );
 }
 
-// The list makes new elements for every row on each snap; most rows have not changed.
+// The list makes new elements for every row when its order changes; most rows have not changed.
 export default memo(NeedsRow);
 
 const useStyles = schemeStyles((colors) =>

@@ -1,13 +1,17 @@
 import { fullName } from "@/rules/players";
 import { useGame, useStores } from "@/stores/hooks";
 
+import { isOnField, needsOf } from "./playerState";
+
 /** What an entry of Needs Plays shares in any shape. Tapping it never takes the player off. */
-export default function useNeedsEntry(side, player, needs) {
+export default function useNeedsEntry(side, player) {
     const stores = useStores();
-    const onField = useGame((state) => state.field[side].includes(player.id));
+    const onField = useGame((state) => isOnField(state, side, player));
+    const needs = useGame((state) => needsOf(state, side, player));
     const state = onField ? "on field" : "put on field";
     return {
         onField,
+        needs,
         tappable: {
             testID: `needs-${player.jersey}`,
             "aria-label": `${player.jersey} ${fullName(player)}, needs ${needs}, ${state}`,

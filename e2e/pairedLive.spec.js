@@ -36,6 +36,17 @@ test("the paired view fits every screen with the banner up, and has no axe viola
     await expectAccessible(page);
 });
 
+test("rosters of different sizes line up side by side", async ({ page }) => {
+    await emulateDevice(page, DEVICES.tabletOnItsSide);
+    await openApp(page, async (app) => {
+        await gameUnderWay(app, { game: { paired: true } });
+        await meetOpponent(app, 14);
+    });
+    const ours = await page.getByTestId("tile-18").boundingBox();
+    const theirs = await page.getByTestId("their-tile-18").boundingBox();
+    expect(theirs).toEqual({ ...ours, x: expect.any(Number) });
+});
+
 test("one chip sets both teams, and Undo names both", async ({ page }) => {
     await openApp(page, async (app) => {
         await gameUnderWay(app, { game: { paired: true } });

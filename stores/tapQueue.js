@@ -15,7 +15,12 @@ export function createTapQueue({ save, onSaved, onFailed }) {
                 onFailed({ label: waiting[0].label, count: waiting.length, cause: error.message });
                 return false;
             }
-            onSaved(waiting.shift());
+            try {
+                onSaved(waiting.shift());
+            } catch (error) {
+                // A listener's fault must not strand the taps behind this one.
+                console.error(error);
+            }
         }
         draining = null;
         return true;

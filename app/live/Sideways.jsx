@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
-import FieldGrid from "@/components/live/FieldGrid";
+import FieldGrids from "@/components/live/FieldGrids";
 import LiveHeader from "@/components/live/LiveHeader";
 import NeedsDrawer from "@/components/live/NeedsDrawer";
 import PackageBar from "@/components/live/PackageBar";
@@ -19,7 +19,7 @@ export default function Sideways({ gameId, side, tabs, shape: { gap, boardHeight
                 <LiveHeader gameId={gameId} />
                 <StatusRow gameId={gameId} side={side} />
                 <NeedsDrawer side={side} gap={gap}>
-                    <FieldGrid key={side} side={side} gap={gap} />
+                    <FieldGrids sides={[side]} gap={gap} />
                 </NeedsDrawer>
             </View>
             <View style={[styles.column, { gap, width: columnWidth }]}>

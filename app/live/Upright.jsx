@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
-import FieldGrid from "@/components/live/FieldGrid";
+import FieldGrids from "@/components/live/FieldGrids";
 import LiveHeader from "@/components/live/LiveHeader";
 import NeedsDrawer from "@/components/live/NeedsDrawer";
 import PackageBar from "@/components/live/PackageBar";
@@ -25,7 +25,7 @@ export default function Upright({
             <StatusRow gameId={gameId} side={side} />
             <NeedsDrawer side={side} gap={gap}>
                 {tabs}
-                <FieldGrid key={side} side={side} gap={gap} />
+                <FieldGrids sides={[side]} gap={gap} />
             </NeedsDrawer>
             <PackageBar side={side} gap={gap}>
                 <PackageChips sides={[side]} gap={gap} />

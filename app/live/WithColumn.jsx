@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
-import FieldGrid from "@/components/live/FieldGrid";
+import FieldGrids from "@/components/live/FieldGrids";
 import LiveHeader from "@/components/live/LiveHeader";
 import NeedsPanel from "@/components/live/NeedsPanel";
 import PackageBar from "@/components/live/PackageBar";
@@ -22,11 +22,7 @@ export default function WithColumn({ gameId, side, tabs, shape }) {
                 <LiveHeader gameId={gameId} roomy />
                 <StatusRow gameId={gameId} side={side} />
                 {tabs}
-                <View style={styles.halves}>
-                    {sides.map((each) => (
-                        <FieldGrid key={each} side={each} gap={gap} />
-                    ))}
-                </View>
+                <FieldGrids sides={sides} gap={gap} />
             </View>
             <View style={[styles.column, { gap, width: columnWidth }]}>
                 <Scoreboard side={side} height={boardHeight} />

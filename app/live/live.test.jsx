@@ -21,7 +21,7 @@ const turnTo = (width, height) =>
     act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
 
 const layOutGrid = async () =>
-    fireEvent(await screen.findByTestId("grid-ours"), "layout", {
+    fireEvent(await screen.findByTestId("grids"), "layout", {
         nativeEvent: { layout: { width: 370, height: 350 } },
     });
 

@@ -10,19 +10,13 @@ import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
 import { hasMarks } from "@/rules/game/plays";
 import { SIDES } from "@/rules/game/setup";
-import { jerseysOf } from "@/rules/players";
+import { jerseyLines } from "@/rules/report/plays";
 import { useGame } from "@/stores/hooks";
 
 import SavePackageSheet from "./SavePackageSheet";
 import { useApplyPackage, usePackages } from "./usePackages";
 
-const whoIsIn = (rosters, marks) =>
-    Object.entries(marks)
-        .map(([side, ids]) => {
-            const team = rosters.theirs ? `${rosters[side].name}: ` : "";
-            return team + jerseysOf(rosters[side].players, ids).join(", ");
-        })
-        .join("\n");
+const whoIsIn = (game, marks) => jerseyLines(game, marks, Object.keys(marks)).join("\n");
 
 export default function PackageSheet({ side, onClose }) {
     const { openSheet, confirm } = useDialogs();
@@ -59,7 +53,7 @@ export default function PackageSheet({ side, onClose }) {
                 <View key={saved.id} style={layout.row}>
                     <ListRow
                         title={saved.name}
-                        detail={whoIsIn(game.rosters, saved.marks)}
+                        detail={whoIsIn(game, saved.marks)}
                         trailingIcon={null}
                         onPress={() => apply(saved)}
                         style={layout.fill}

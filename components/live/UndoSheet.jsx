@@ -1,7 +1,6 @@
 import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import * as z from "zod";
 
 import Choices from "@/components/base/Choices";
 import FormField from "@/components/base/FormField";
@@ -10,19 +9,18 @@ import Note from "@/components/base/Note";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
+import { correctionInput } from "@/rules/game/correctionInput";
 import { undoQuestion, undoWarnings } from "@/rules/game/liveWording";
 import { playNumbered } from "@/rules/game/plays";
-import { tallyPlays } from "@/rules/game/tally";
-import { reasonInput } from "@/rules/inputs";
+import { tallyPlays, wasAdded } from "@/rules/game/tally";
 import { useStores } from "@/stores/hooks";
 
 const REASONS = ["Penalty", "Tapped twice", "Kick or PAT"];
 const REASON_CHOICES = REASONS.map((label) => ({ label, value: label }));
-const schema = z.object({ reason: reasonInput });
 
 function describe({ latest, tally }, number) {
     const play = playNumbered(latest, number);
-    const made = play.addedAfter === null ? "Snapped" : "Added";
+    const made = wasAdded(play) ? "Added" : "Snapped";
     return {
         question: undoQuestion(latest, play),
         when: `${made} ${formatDistanceStrict(play.at, Date.now())} ago.`,
@@ -35,7 +33,7 @@ export default function UndoSheet({ number, onClose }) {
     const stores = useStores();
     const [{ question, when, warnings }] = useState(() => describe(stores.game.getState(), number));
     const form = useCheckedForm({
-        schema,
+        schema: correctionInput,
         values: { reason: "" },
         async save({ reason }) {
             await stores.game.getState().recall({ number, reason });

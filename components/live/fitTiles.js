@@ -3,6 +3,8 @@ import { TARGET } from "@/assets/styles/measures";
 const LARGEST = 190;
 const USUAL_SIDE = 56;
 
+export const placedPlayers = (roster) => roster.players.filter(({ hasTile }) => hasTile);
+
 /** The largest tiles that show `count` players in a box; or, if none fit, tiles that scroll. */
 export function fitTiles({ width, height }, count, gap) {
     const share = (length, parts) => Math.floor((length + gap) / parts - gap);

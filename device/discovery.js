@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { AppState, Platform } from "react-native";
 import Zeroconf from "react-native-zeroconf";
 
@@ -27,8 +28,7 @@ function next(event, timeout) {
 
 // A service may be renamed on a clash, and only its event gives the name that withdraws it. Nothing
 // else in that event tells one service from another, so they are published one at a time.
-let lastTurn = Promise.resolve();
-const inTurn = (job) => (lastTurn = lastTurn.then(job, job));
+const inTurn = pLimit(1);
 
 async function unpublish(name) {
     zeroconf.unpublishService(name);

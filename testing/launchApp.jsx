@@ -27,4 +27,6 @@ export async function pressButton(name) {
     await userEvent.setup().press(button);
 }
 
-export const sheetClosed = () => waitFor(() => expect(screen.queryByTestId("sheet")).toBeNull());
+// `toBeNull` would print the element's whole fiber tree on every failed poll.
+export const sheetClosed = () =>
+    waitFor(() => expect(screen.queryByTestId("sheet")).not.toBeOnTheScreen());

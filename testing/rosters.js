@@ -1,5 +1,5 @@
 import { fullName } from "@/rules/players";
-import { parseRoster } from "@/rules/roster";
+import { parseRoster } from "@/rules/roster/parseRoster";
 
 /** The players that the parser includes, each as "12 Sam Jones". */
 export const includedPlayers = (text) =>

@@ -1,8 +1,9 @@
 import Papa from "papaparse";
 
+import { INVISIBLE } from "../inputs";
+
 // A spreadsheet quotes a cell that holds a line break.
 const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){1,500}"(?=[,;\t]|$)/gm;
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const MARKUP = /<\/?(?:[abipu]|br|em|li|div|span|strong)(?: [^<>]{0,200})?\/?>|&nbsp;/gi;
 const SAYS_SOMETHING = /[\p{L}\p{N}#]/u;
 const NUMBER_CELL = /(?:^|,) ?"?#?\d{1,3}(?:\.0)?"? ?(?:,|$)/;

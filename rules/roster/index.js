@@ -1,1 +1,0 @@
-export { parseRoster } from "./parseRoster";

@@ -8,31 +8,40 @@ const common = {
 
 const SHIPS_AS_SOURCE =
     "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|color";
+const SHIPS_COMPILED = "/node_modules/.*/lib/commonjs/.*\\.js$";
 
-// Screens and device adapters run as each phone would load them, through the React Compiler.
+const babelAsMetro = (details) => [
+    "babel-jest",
+    { caller: { name: "metro", bundler: "metro", supportsReactCompiler: true, ...details } },
+];
+
+// As each phone would load them: our code through the React Compiler, and the libraries not.
 const onPhone = (platform) => ({
     ...common,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/**/*.test.jsx", "<rootDir>/device/**/*.test.js"],
     transform: {
-        "\\.[jt]sx?$": [
-            "babel-jest",
-            { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
-        ],
+        "/node_modules/.*\\.[jt]sx?$": babelAsMetro({ platform, isNodeModule: true }),
+        "\\.[jt]sx?$": babelAsMetro({ platform }),
     },
-    transformIgnorePatterns: [`/node_modules/(?!${SHIPS_AS_SOURCE})`],
+    transformIgnorePatterns: [`/node_modules/(?!${SHIPS_AS_SOURCE})`, SHIPS_COMPILED],
     setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],
 });
 
 module.exports = {
     testTimeout: 120_000,
+    globalSetup: "./testing/scratchSetup.js",
     projects: [
         {
             ...common,
             displayName: "node",
             testMatch: ["<rootDir>/**/*.test.js"],
             testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/"],
+            // Looking up a global is slow in Jest's sandbox, and the simulation does it constantly.
+            sandboxInjectedGlobals: "Math Object Array Number Map Set JSON Promise Infinity".split(
+                " ",
+            ),
         },
         onPhone("ios"),
         onPhone("android"),

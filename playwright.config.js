@@ -6,6 +6,7 @@ const port = Number(process.env.TEST_PORT ?? 8190);
 
 module.exports = defineConfig({
     testDir: "e2e",
+    globalSetup: require.resolve("./testing/scratchSetup"),
     timeout: 120_000,
     expect: { timeout: 15_000 },
     fullyParallel: true,

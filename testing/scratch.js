@@ -1,13 +1,7 @@
-import { mkdirSync, mkdtempSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { mkdtempSync } from "node:fs";
 import path from "node:path";
 
-const SCRATCH = path.join(tmpdir(), "play-counter-tests");
+/** A new empty folder, inside the one that scratchSetup.js made for this run. */
+export const scratchFolder = () => mkdtempSync(process.env.SCRATCH_FOLDER + path.sep);
 
-/** A new empty folder under the system temporary folder. */
-export function scratchFolder() {
-    mkdirSync(SCRATCH, { recursive: true });
-    return mkdtempSync(SCRATCH + path.sep);
-}
-
-export const scratchFile = (name = "test.db") => path.join(scratchFolder(), name);
+export const scratchFile = () => path.join(scratchFolder(), "test.db");

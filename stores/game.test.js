@@ -176,3 +176,17 @@ test("a package cannot take another's name in other letter case", async () => {
     });
     expect(state().game.packages).toHaveLength(1);
 });
+
+test("a listener that throws strands no later tap", async () => {
+    const { app, players } = await liveGame();
+    const logged = jest.spyOn(console, "error").mockImplementation(() => {});
+    const stop = app.game.subscribe(({ tally }) => {
+        if (tally.playsRun === 1) throw new Error("A fault in a listener");
+    });
+    await runPlays(app, players, 3);
+    stop();
+
+    expect(await app.database.all("SELECT number FROM plays")).toHaveLength(3);
+    expect(logged).toHaveBeenCalledTimes(1);
+    logged.mockRestore();
+});

@@ -18,9 +18,9 @@ export async function migrate(connection, migrations = MIGRATIONS) {
     }
 
     // FULL syncs the log on every commit, so a counted play also survives a flat battery.
-    await connection.execAsync(
-        "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;",
-    );
+    await connection.execAsync(`
+        PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+        PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;`);
     for (let next = version; next < migrations.length; next += 1) {
         await connection.withTransactionAsync(() =>
             connection.execAsync(`${migrations[next]} PRAGMA user_version = ${next + 1};`),

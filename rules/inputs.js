@@ -1,11 +1,11 @@
 import * as z from "zod";
 
+import { INVISIBLE } from "./invisible";
 import Refusal from "./Refusal";
 
 export const MAX_PLAYERS = 200;
 
-/** Unseen marks that come along with copied text. Not the joiners, which some scripts need. */
-export const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+export { INVISIBLE };
 
 const visible = (text) => text.replace(INVISIBLE, "").trim();
 

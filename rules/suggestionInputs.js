@@ -1,16 +1,17 @@
 // The server shares this file. It is a package of its own that Node runs as it stands, so this is
 // CommonJS, and each side passes in its own copy of zod.
 
+const { INVISIBLE } = require("./invisible");
+
 const TITLE_LENGTH = { min: 5, max: 80 };
 const MAX_BODY_LENGTH = 500;
 
-const INVISIBLE = /[\p{Cc}\u200b\u202a-\u202e\u2066-\u2069]/gu;
-
 const visibleLines = (text) =>
     text
+        .replace(INVISIBLE, "")
         .normalize("NFC")
         .split(/\r\n?|\n/)
-        .map((line) => line.replace(INVISIBLE, " ").replace(/\s+/g, " ").trim())
+        .map((line) => line.replace(/[\s\p{Cc}]+/gu, " ").trim())
         .filter(Boolean);
 
 function suggestionInputs(z) {

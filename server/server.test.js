@@ -47,6 +47,7 @@ test("bad input gets a 4xx with a message, and stores nothing", async () => {
         [400, /JSON object/, "POST", "/suggestions"],
         [400, /JSON object/, "POST", "/suggestions", [IDEA]],
         [400, /title/, "POST", "/suggestions", { ...IDEA, title: 12345 }],
+        [400, /title/, "POST", "/suggestions", { ...IDEA, title: "\u200e\u2060".repeat(5) }],
         [400, /details/, "POST", "/suggestions", { ...IDEA, body: {} }],
         [400, /installId/, "POST", "/suggestions", { title: IDEA.title }],
         [413, /too large/, "POST", "/suggestions", { ...IDEA, body: "b".repeat(9000) }],

@@ -14,10 +14,9 @@ export async function newPhone(page) {
 /** Opens a phone that has one team, and goes through New Game to the Pairing screen. */
 export async function openPairing(page, { team, opponent = "Eagles", prepare } = {}) {
     const name = team?.name ?? "Hawks";
-    const seeded = await openApp(page, async (app) => {
+    await openApp(page, async (app) => {
         const added = await addTeam(app, { ...team, name });
         await prepare?.(app, added);
-        return added;
     });
     await page.getByRole("button", { name }).first().click();
     await button(page, "New Game").click();
@@ -25,7 +24,6 @@ export async function openPairing(page, { team, opponent = "Eagles", prepare } =
     await page.getByRole("switch").click();
     await button(page, "Start").click();
     await expect(button(page, "Host")).toBeVisible();
-    return seeded;
 }
 
 export async function readCode(host) {
@@ -49,17 +47,17 @@ export async function joinGame(guest, { address, code }) {
 
 /**
  * Pairs `page` (the Hawks, who host) with a new phone (the Eagles) through the real screens, and
- * leaves both on Live. `options.host` and `options.guest` are `{ team, prepare(app, seeded) }`.
+ * leaves both on Live. `options.host` and `options.guest` are `{ team, prepare(app, addedTeam) }`.
  */
 export async function pairPhones(page, options = {}) {
     const guest = options.guestPage ?? (await newPhone(page));
     const guestTeam = { name: "Eagles", ...options.guest?.team };
-    const hostSeed = await openPairing(page, { opponent: guestTeam.name, ...options.host });
+    await openPairing(page, { opponent: guestTeam.name, ...options.host });
     const opponent = options.host?.team?.name ?? "Hawks";
-    const guestSeed = await openPairing(guest, { opponent, ...options.guest, team: guestTeam });
+    await openPairing(guest, { opponent, ...options.guest, team: guestTeam });
     await joinGame(guest, await hostGame(page));
     for (const phone of [page, guest]) await expect(phone.getByTestId("snap")).toBeVisible();
-    return { host: page, guest, hostSeed, guestSeed };
+    return { host: page, guest };
 }
 
 /**

@@ -30,6 +30,12 @@ function next(event, timeout) {
 // else in that event tells one service from another, so they are published one at a time.
 const inTurn = pLimit(1);
 
+// Android cannot call off a publish. One that lands after its timeout would stay up for good.
+zeroconf.on("published", ({ name }) => {
+    const isAwaited = zeroconf.listenerCount("published") > 1;
+    if (!isAwaited) zeroconf.unpublishService(name);
+});
+
 async function unpublish(name) {
     zeroconf.unpublishService(name);
     await next("unpublished", UNPUBLISH_TIMEOUT_MS);
@@ -39,7 +45,7 @@ async function unpublish(name) {
 async function publish({ name, port, txt }) {
     zeroconf.publishService(...SERVICE, name, port, { ...txt });
     const service = await next("published", PUBLISH_TIMEOUT_MS);
-    if (!service) zeroconf.unpublishService(name);
+    if (!service) await unpublish(name);
     return service?.name ?? null;
 }
 

@@ -49,6 +49,19 @@ test("a publish that fails in silence is tried again", async () => {
     withdraw();
 });
 
+test("a publish that lands after it was given up is withdrawn", async () => {
+    const { registerService } = nativeDiscovery;
+    jest.spyOn(nativeDiscovery, "registerService").mockImplementationOnce((...service) =>
+        setTimeout(() => registerService(...service), 6000),
+    );
+    const withdraw = advertise(HAWKS);
+    await pass(5500);
+    expect(onAir()).toEqual(["Hawks"]);
+    await pass(1000);
+    expect(onAir()).toEqual(["Hawks"]);
+    withdraw();
+});
+
 test("a scan that stalls is started again after a rest, and the list does not blink", async () => {
     const scan = jest.spyOn(nativeDiscovery, "scan");
     const lists = [];
@@ -73,7 +86,7 @@ test("a scan that stalls is started again after a rest, and the list does not bl
 test("iOS's silent denial is found out, but not while its prompt is showing", async () => {
     async function ask() {
         const answer = isAllowed();
-        await pass(5000);
+        await pass(6000);
         return answer;
     }
     expect(await ask()).toBe(true);

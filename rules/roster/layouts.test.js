@@ -114,6 +114,18 @@ test.each([
     expect(parseRoster(text)).toMatchObject([{ jersey: "12", firstName, lastName, include: true }]);
 });
 
+test.each([
+    ["12,Jones,Sam", { firstName: "Sam", lastName: "Jones" }],
+    ["Jones Jr.\tSam\t12", { firstName: "Sam", lastName: "Jones Jr." }],
+    ["12;de la Cruz;Juan Carlos", { firstName: "Juan Carlos", lastName: "de la Cruz" }],
+    ["12 Sam Jones", undefined],
+    ["12 Jones, Sam", undefined],
+    ["#,First,Last\n12,Sam,Jones", undefined],
+    ["No. First Last\n12  Sam  Jones", undefined],
+])("only name columns with no heading have another reading: %j", (text, swapped) => {
+    expect(parseRoster(text).map((row) => row.swapped)).toEqual([swapped]);
+});
+
 describe("a line that cannot be read with confidence is kept, with include off", () => {
     test.each([
         ["Name,Grade\nKai Tanaka,5", []],

@@ -45,7 +45,8 @@ const inOrder = ({ words }, suffix) => nameOf(words.slice(0, 1), words.slice(1),
 
 /**
  * The name among a line's tokens, which hold at least one text. `twoPartNames` says that the
- * roster gives surnames apart, and `surnameFirst` that its header puts them first.
+ * roster gives surnames apart, and `surnameFirst` that its header puts them first. Where
+ * nothing says which of two columns is the surname, `swapped` is the other reading.
  */
 export function readName(tokens, { twoPartNames, surnameFirst }) {
     const [one, other] = nameParts(tokens, twoPartNames);
@@ -54,9 +55,10 @@ export function readName(tokens, { twoPartNames, surnameFirst }) {
         .find(({ kind, after }) => kind === "suffix" && after !== "gap")?.words;
 
     if (!other) return inOrder(one, suffix);
-    return (surnameFirst ?? other.after === "comma")
-        ? nameOf(other.words, one.words, suffix)
-        : nameOf(one.words, other.words, suffix);
+    const asWritten = nameOf(one.words, other.words, suffix);
+    const swapped = nameOf(other.words, one.words, suffix);
+    if (surnameFirst ?? other.after === "comma") return swapped;
+    return surnameFirst === undefined ? { ...asWritten, swapped } : asWritten;
 }
 
 /** What else on a line reads like a name: a school or a parent, but perhaps another player. */

@@ -23,6 +23,12 @@ export const isGuess = (row) => Boolean(row.doubt && row.jersey);
 
 export const hasPlayers = (rows) => rows.some((row) => row.include || isGuess(row));
 
+/** The changes that give a row the other reading of its two name columns, and can be undone. */
+export const swapNames = ({ firstName, lastName, swapped }) => ({
+    ...swapped,
+    swapped: { firstName, lastName },
+});
+
 export const isOnTeam = (row, players) =>
     players.some(
         (player) =>

@@ -102,7 +102,10 @@ describe("the client, when what answers is not the suggestion box", () => {
         await once(server, "listening");
         return createSuggestionBox(`http://127.0.0.1:${server.address().port}`);
     }
-    afterEach(() => server.close().closeAllConnections());
+    afterEach(() => {
+        jest.useRealTimers();
+        server.close().closeAllConnections();
+    });
 
     test("a Wi-Fi sign-in page does not pass for a saved post", async () => {
         const box = await boxAt((_request, response) => response.end("<h1>Sign in</h1>"));
@@ -110,7 +113,8 @@ describe("the client, when what answers is not the suggestion box", () => {
     });
 
     test("silence is given up on", async () => {
-        const box = await boxAt(() => {});
+        const box = await boxAt(() => jest.advanceTimersByTime(10_000));
+        jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
         await expect(box.list({ installId: ANN })).rejects.toThrow("took too long");
     });
 });

@@ -1,9 +1,30 @@
 import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { Profiler } from "react";
 
 import Root from "@/app/Root";
 
 import { wipePhone } from "./nativeSqlite";
 import { openTestApp } from "./testApp";
+
+function strayText(node) {
+    if (typeof node === "string") return [node];
+    return node.type === "Text" ? [] : (node.children ?? []).flatMap(strayText);
+}
+
+/** Starts the real app. Text outside a Text is a console error, as it is on a phone. */
+export function startApp() {
+    let app = null;
+    function checkText() {
+        for (const text of strayText(app?.toJSON() ?? {})) {
+            console.error(`"${text}" is outside a Text.`);
+        }
+    }
+    app = render(
+        <Profiler id="app" onRender={checkText}>
+            <Root />
+        </Profiler>,
+    );
+}
 
 /**
  * Launches the real app on a new phone, past the tour. `prepare(app)` first fills the phone's
@@ -16,7 +37,7 @@ export async function launchApp(prepare = () => {}, { tourSeen = true } = {}) {
     const prepared = await prepare(app);
     await app.close();
 
-    render(<Root />);
+    startApp();
     await screen.findAllByRole("button");
     return { prepared, file, user: userEvent.setup() };
 }

@@ -5,7 +5,14 @@ import { readCsv } from "@/testing/readReport";
 import { addTeam, inventPlayers, kickOff, runPlays } from "@/testing/testApp";
 
 import { downloadCsv, endGame, openSummary, scrollToRow } from "./support/record";
-import { button, expectAccessible, expectBoard, field, sheetClosed } from "./support/screen";
+import {
+    button,
+    closeSheet,
+    expectAccessible,
+    expectBoard,
+    field,
+    sheetClosed,
+} from "./support/screen";
 import { openApp } from "./support/seed";
 
 /** Opens a live game of #00 Avery, #2 Bo and #3 Caleb, with the first two on the field. */
@@ -20,8 +27,7 @@ const openGame = (page, { plays, paired, then = () => {} }) =>
 
 async function finishSheet(page, label, reason) {
     if (reason) await field(page, "Reason (optional)").fill(reason);
-    await button(page, label).click();
-    await sheetClosed(page);
+    await closeSheet(page, label);
 }
 
 async function choose(page, number, action) {

@@ -3,17 +3,12 @@ import { expect, test } from "@playwright/test";
 import { buyEverything } from "@/testing/services";
 import { addTeam, inventPlayers, kickOff } from "@/testing/testApp";
 
-import { button, expectAccessible, expectBoard, field, sheetClosed } from "./support/screen";
+import { button, closeSheet, expectAccessible, expectBoard, field } from "./support/screen";
 import { openApp } from "./support/seed";
 import { buttonStarting, openTeam, problems } from "./support/teams";
 
 const tick = (page, jersey) =>
     page.getByRole("checkbox", { name: new RegExp(`^${jersey} `) }).click();
-
-async function confirmWith(page, label) {
-    await button(page, label).click();
-    await sheetClosed(page);
-}
 
 test("Empty app", async ({ page }) => {
     await page.goto("/");
@@ -56,7 +51,7 @@ test("bad team input gets a message beside its field, and what was typed stays",
     await expect(field(page, "Minimum plays")).toHaveAttribute("aria-invalid", "true");
 
     await button(page, "Back").click();
-    await confirmWith(page, "Keep editing");
+    await closeSheet(page, "Keep editing");
     await expect(field(page, "Team name")).toHaveValue("H".repeat(41));
     await expect(field(page, "Minimum plays")).toHaveValue("8.5");
 
@@ -78,9 +73,9 @@ test("a team is edited, and deleted after a question", async ({ page }) => {
     await button(page, "Edit team").click();
     await expect(field(page, "Players per side")).toHaveValue("8");
     await button(page, "Delete team").click();
-    await confirmWith(page, "Cancel");
+    await closeSheet(page, "Cancel");
     await button(page, "Delete team").click();
-    await confirmWith(page, "Delete");
+    await closeSheet(page, "Delete");
     await expect(page.getByText("Add your first team.")).toBeVisible();
 });
 
@@ -92,14 +87,26 @@ test("a player is edited, and one without records is deleted", async ({ page }) 
     await button(page, "Save").click();
     await expect(problems(page)).toContainText(["Caleb Okafor already wears #3."]);
     await field(page, "Jersey number").fill("03");
-    await confirmWith(page, "Save");
+    await closeSheet(page, "Save");
 
     await button(page, "03 Beau Peña").click();
     await button(page, "Delete player").click();
-    await confirmWith(page, "Delete");
+    await closeSheet(page, "Delete");
     await expect(page.getByRole("group", { name: "Roster" }).getByRole("button")).toHaveCount(2);
     await button(page, "Back").click();
     await expect(buttonStarting(page, "Hawks")).toHaveAccessibleName(/2 players$/);
+});
+
+test("Back asks before a sheet's typing is lost", async ({ page }) => {
+    await openTeam(page, (app) => addTeam(app, { players: inventPlayers(3) }));
+    await button(page, "2 Bo Peña").click();
+    await field(page, "First name").fill("Beau");
+    await page.keyboard.press("Escape");
+    await button(page, "Keep editing").click();
+    await expect(field(page, "First name")).toHaveValue("Beau");
+    await page.keyboard.press("Escape");
+    await closeSheet(page, "Discard");
+    await expect(button(page, "2 Bo Peña")).toBeVisible();
 });
 
 test("a player with records is archived and stays in the game's summary", async ({ page }) => {
@@ -109,7 +116,7 @@ test("a player with records is archived and stays in the game's summary", async 
     });
     await button(page, "2 Bo Peña").click();
     await button(page, "Archive player").click();
-    await confirmWith(page, "Archive");
+    await closeSheet(page, "Archive");
     await expect(button(page, "2 Bo Peña")).toHaveCount(0);
 
     await button(page, "Edit team").click();
@@ -132,7 +139,7 @@ test("a live game is resumed from Teams and from its team, until it ends", async
     await buttonStarting(page, "Hawks").click();
     await button(page, "vs Eagles, Sep 11, 2027 · Live").click();
     await button(page, "End Game").click();
-    await confirmWith(page, "End game");
+    await closeSheet(page, "End game");
     await button(page, "Back").click();
     await expect(button(page, "vs Eagles, Sep 11, 2027 · Ended")).toBeVisible();
     await expect(resume).toHaveCount(0);
@@ -143,7 +150,7 @@ test("the oldest of 300 games is reached by scrolling, without drawing them all"
 }) => {
     await openTeam(page, async (app) => {
         await buyEverything(app);
-        const { teamId } = await addTeam(app, { players: inventPlayers(2) });
+        const { teamId } = await addTeam(app);
         for (let number = 1; number <= 300; number += 1) {
             await kickOff(app, teamId, {
                 opponent: `Rival ${number}`,
@@ -152,6 +159,8 @@ test("the oldest of 300 games is reached by scrolling, without drawing them all"
             await app.game.getState().end();
         }
     });
+    await button(page, "Games").click();
+    await expect(buttonStarting(page, "vs Rival 297,")).toBeInViewport();
     await buttonStarting(page, "vs Rival 300,").hover();
     await expect(async () => {
         await page.mouse.wheel(0, 4000);
@@ -218,7 +227,7 @@ test("a lineup needs a name of its own and a player, and is deleted after a ques
     await button(page, "Save lineup").click();
     await button(page, "Punt, 1 player").click();
     await button(page, "Delete lineup").click();
-    await confirmWith(page, "Delete");
+    await closeSheet(page, "Delete");
     await expect(button(page, "Kickoff, 2 players")).toContainText(/7\s+9/);
     await expect(buttonStarting(page, "Punt")).toHaveCount(0);
 });

@@ -1,107 +1,63 @@
-import { StyleSheet } from "react-native";
+import { SectionList } from "react-native";
 
+import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Heading from "@/components/base/Heading";
-import Label from "@/components/base/Label";
 import ListRow from "@/components/base/ListRow";
 import OpenGame from "@/components/base/OpenGame";
-import Screen from "@/components/base/Screen";
-import { useDialogs } from "@/components/dialogs/hooks";
+import Screen, { screenContent } from "@/components/base/Screen";
 import UnsavedTap from "@/components/live/UnsavedTap";
-import AttendanceSheet from "@/components/roster/AttendanceSheet";
-import PlayerSheet from "@/components/roster/PlayerSheet";
 import { playsOf } from "@/rules/game/tally";
-import { fullName, isAvailable } from "@/rules/players";
+import { isAvailable } from "@/rules/players";
 import { counted, STATUS_NAMES } from "@/rules/wording";
-import { useGame, useStores, useTeams } from "@/stores/hooks";
+import { useGame, useTeams } from "@/stores/hooks";
 
-import MinimumSheet from "./MinimumSheet";
-
-function PlayerRow({ player, detail, ...rest }) {
-    return (
-        <ListRow
-            leading={
-                <Label kind="jersey" tone="jersey" maxScale={1.3} style={styles.jersey}>
-                    {player.jersey}
-                </Label>
-            }
-            title={fullName(player)}
-            detail={detail}
-            aria-label={`${player.jersey} ${fullName(player)}, ${detail}`}
-            {...rest}
-        />
-    );
-}
+import PlayerRow from "./PlayerRow";
+import useRosterSheets from "./useRosterSheets";
 
 function Roster() {
-    const stores = useStores();
-    const { openSheet } = useDialogs();
+    const { changeMinimum, changeStatus, addPlayer } = useRosterSheets();
     const teamId = useGame((state) => state.game.teamId);
     const { players, minPlays } = useGame((state) => state.game.rosters.ours);
     const counts = useGame((state) => state.tally.counts.ours);
     const teamPlayers = useTeams((state) => state.squads[teamId].players);
-    const { setStatus, rename, addLateArrival, setMinimum } = stores.game.getState();
-    const notInGame = teamPlayers.filter(({ id }) => !players.some((player) => player.id === id));
 
-    const fixPlayer = (player) =>
-        openSheet(PlayerSheet, {
-            title: "Fix number or name",
-            note: "This changes only this game, and is listed in its record.",
-            player,
-            onSave: (edits) => rename({ playerId: player.id, ...edits }),
-        });
-
-    const changeStatus = (player) =>
-        openSheet(AttendanceSheet, {
-            player,
-            onSave: (attendance) => setStatus({ playerId: player.id, ...attendance }),
-            children: (
-                <Button
-                    icon="pencil-outline"
-                    label="Fix number or name"
-                    onPress={() => fixPlayer(player)}
-                />
-            ),
-        });
-
-    const addPlayer = (teamPlayer) =>
-        openSheet(PlayerSheet, {
-            title: "Add late arrival",
-            note: teamPlayer
-                ? "They join this game from now on."
-                : "They join this game and the team.",
-            player: teamPlayer,
-            onSave: (arrival) =>
-                addLateArrival({ ...(teamPlayer && { playerId: teamPlayer.id }), ...arrival }),
-        });
-
-    function standing(player) {
-        const plays = `${playsOf(counts, player.id)} of ${counted(minPlays, "play")}`;
-        return isAvailable(player)
-            ? plays
-            : `${STATUS_NAMES[player.status]}: ${player.reason} · ${plays}`;
+    function progress({ id }) {
+        const plays = playsOf(counts, id);
+        return plays < minPlays
+            ? `${plays} of ${counted(minPlays, "play")}`
+            : `${counted(plays, "play")} · Minimum met`;
     }
 
-    const rowsOf = (title, group, trailingIcon) =>
-        group.length > 0 && (
-            <>
-                <Heading>{title}</Heading>
-                {group.map((player) => (
-                    <PlayerRow
-                        key={player.id}
-                        player={player}
-                        detail={standing(player)}
-                        trailingIcon={trailingIcon}
-                        onPress={() => changeStatus(player)}
-                    />
-                ))}
-            </>
-        );
+    const sections = [
+        {
+            key: "Out",
+            data: players.filter((player) => !isAvailable(player)),
+            detailOf: (player) =>
+                `${STATUS_NAMES[player.status]}: ${player.reason} · ${progress(player)}`,
+            icon: "account-off-outline",
+            choose: changeStatus,
+        },
+        {
+            key: "Playing",
+            data: players.filter(isAvailable),
+            detailOf: progress,
+            choose: changeStatus,
+        },
+        {
+            key: "Joined the team after kickoff",
+            data: teamPlayers.filter(({ id }) => !players.some((player) => player.id === id)),
+            detailOf: () => "Add to this game",
+            icon: "plus",
+            choose: addPlayer,
+        },
+    ];
 
     return (
         <Screen
             title="Players"
             subtitle="Tap a player who is hurt, has left or is back."
+            scrolls={false}
             footer={
                 <>
                     <UnsavedTap />
@@ -113,28 +69,30 @@ function Roster() {
                 </>
             }
         >
-            <ListRow
-                icon="counter"
-                title={`Minimum: ${counted(minPlays, "play")}`}
-                trailingIcon="pencil-outline"
-                onPress={() => openSheet(MinimumSheet, { minPlays, onSave: setMinimum })}
+            <SectionList
+                tabIndex={0}
+                sections={sections.filter(({ data }) => data.length > 0)}
+                initialNumToRender={30}
+                stickySectionHeadersEnabled={false}
+                contentContainerStyle={[screenContent, layout.stack]}
+                ListHeaderComponent={
+                    <ListRow
+                        icon="target"
+                        title={`Minimum: ${counted(minPlays, "play")}`}
+                        trailingIcon="pencil-outline"
+                        onPress={() => changeMinimum(minPlays)}
+                    />
+                }
+                renderSectionHeader={({ section }) => <Heading>{section.key}</Heading>}
+                renderItem={({ item, section: { detailOf, icon, choose } }) => (
+                    <PlayerRow
+                        player={item}
+                        detail={detailOf(item)}
+                        trailingIcon={icon}
+                        onPress={() => choose(item)}
+                    />
+                )}
             />
-            {rowsOf(
-                "Out",
-                players.filter((player) => !isAvailable(player)),
-                "account-off-outline",
-            )}
-            {rowsOf("Playing", players.filter(isAvailable))}
-            {notInGame.length > 0 && <Heading>Joined the team after kickoff</Heading>}
-            {notInGame.map((player) => (
-                <PlayerRow
-                    key={player.id}
-                    player={player}
-                    detail="Add to this game"
-                    trailingIcon="plus"
-                    onPress={() => addPlayer(player)}
-                />
-            ))}
         </Screen>
     );
 }
@@ -146,7 +104,3 @@ export default function GamePlayers({ route }) {
         </OpenGame>
     );
 }
-
-const styles = StyleSheet.create({
-    jersey: { minWidth: 42, textAlign: "center" },
-});

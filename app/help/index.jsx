@@ -13,19 +13,19 @@ export default function Help({ navigation }) {
         <Screen isTab title="Help">
             <ListRow
                 icon="play-circle-outline"
-                trailingIcon={null}
+
                 title="Replay tour"
                 onPress={() => navigation.navigate("Tour")}
             />
             <ListRow
                 icon="lightbulb-on-outline"
-                trailingIcon={null}
+
                 title="Suggestions"
                 onPress={() => navigation.navigate("Suggestions")}
             />
             <ListRow
                 icon="star-outline"
-                trailingIcon={null}
+
                 title="Upgrade or restore purchases"
                 onPress={() => openSheet(UpgradeSheet)}
             />

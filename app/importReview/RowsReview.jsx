@@ -7,6 +7,7 @@ import Button from "@/components/base/Button";
 import { explain } from "@/components/base/explain";
 import Note from "@/components/base/Note";
 import Screen from "@/components/base/Screen";
+import discardQuestion from "@/components/dialogs/discardQuestion";
 import { useDialogs, useNotify } from "@/components/dialogs/hooks";
 import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
 import { flagRows, includedRows, obstacleToSaving } from "@/rules/roster/review";
@@ -15,12 +16,7 @@ import { useTeams } from "@/stores/hooks";
 
 import RowList from "./RowList";
 
-const DISCARD = {
-    title: "Discard these players?",
-    confirmLabel: "Discard",
-    cancelLabel: "Keep editing",
-    danger: true,
-};
+const DISCARD = { ...discardQuestion, title: "Discard these players?" };
 
 // A row stays in the part of the list where it began, so that it never jumps from under a thumb.
 const numbered = (rows) => rows.map((row, id) => ({ ...row, id, wasIncluded: row.include }));
@@ -80,16 +76,10 @@ export default function RowsReview({ teamId, rows: given, typed, players: onTeam
                 <>
                     {obstacle || failure ? <Note problem>{obstacle ?? failure}</Note> : null}
                     <View style={layout.row}>
-                        <Button
-                            label="Cancel"
-                            maxScale={1.4}
-                            onPress={cancel}
-                            style={styles.cancel}
-                        />
+                        <Button label="Cancel" onPress={cancel} style={styles.cancel} />
                         <Button
                             label={`Save ${counted(included.length, "player")}`}
                             kind="go"
-                            maxScale={1.4}
                             disabled={Boolean(obstacle) || included.length === 0}
                             onPress={save}
                             style={styles.save}

@@ -84,7 +84,7 @@ export default function PageReader({ title, teamId }) {
                     {trouble ? (
                         <Button
                             label="Use a screenshot"
-                            maxScale={1.4}
+
                             onPress={() => navigation.navigate("Screenshot", { teamId })}
                         />
                     ) : null}

@@ -4,11 +4,11 @@ import { useState } from "react";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import { useDialogs } from "@/components/dialogs/hooks";
 import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
-import { calendarDay } from "@/components/newGame/calendarDay";
 import useLiveGameCheck from "@/components/teams/useLiveGameCheck";
 import UpgradeSheet from "@/components/upgrade/UpgradeSheet";
 import { gameInput } from "@/rules/inputs";
 import UpgradeNeeded from "@/rules/UpgradeNeeded";
+import { calendarDay } from "@/rules/wording";
 import { useGame } from "@/stores/hooks";
 
 /** The form of a new game. Submitting starts the game, by way of any question or upgrade. */

@@ -35,17 +35,16 @@ function PlayLog() {
             subtitle={`${counted(playsRun, "play")} counted · ${plays.length - playsRun} recalled`}
             scrolls={false}
             footer={
-                <>
-                    <UnsavedTap />
-                    {live && (
+                live && (
+                    <>
+                        <UnsavedTap />
                         <Button
                             label="Add missed play"
                             icon="playlist-plus"
-                            maxScale={1.4}
                             onPress={() => openSheet(AddPlaySheet, { addedAfter: plays.length })}
                         />
-                    )}
-                </>
+                    </>
+                )
             }
         >
             <RecordList

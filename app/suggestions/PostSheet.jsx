@@ -38,7 +38,6 @@ export default function PostSheet({ onPosted, onClose }) {
     return (
         <Sheet
             title="Suggest an idea"
-            holdsTyping={form.isDirty}
             onClose={onClose}
             actions={
                 <View style={[layout.fill, layout.stack]}>

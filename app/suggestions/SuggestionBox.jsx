@@ -44,7 +44,6 @@ export default function SuggestionBox() {
                     <Button
                         kind="go"
                         icon="pencil-outline"
-                        maxScale={1.4}
                         label={posting ? "Posting…" : writeLabel}
                         disabled={posting}
                         onPress={() => openSheet(PostSheet, { onPosted })}

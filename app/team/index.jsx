@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlatList, StyleSheet } from "react-native";
+import { useRef } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 
 import Button from "@/components/base/Button";
 import IconButton from "@/components/base/IconButton";
@@ -16,6 +17,8 @@ import { useTeams } from "@/stores/hooks";
 const ADD_PLAYERS = { label: "Add players", icon: "account-plus-outline", screen: "AddPlayers" };
 const NEW_GAME = { label: "New Game", icon: "football", screen: "NewGame" };
 
+const GAMES_HEADING_HEIGHT = 48;
+
 const gameRow = ({ item }) => <GameRow game={item} />;
 
 function TeamDetail({ team, players }) {
@@ -25,8 +28,16 @@ function TeamDetail({ team, players }) {
     const liveGames = useTeams((state) => state.liveGames);
     const { screen, ...mainAction } = players.length > 0 ? NEW_GAME : ADD_PLAYERS;
 
+    const list = useRef(null);
+    const gamesTop = useRef(0);
+    const showGames = () =>
+        list.current.scrollToOffset({ offset: gamesTop.current - GAMES_HEADING_HEIGHT });
+
     const aboveGames = (
-        <>
+        <View
+            onLayout={({ nativeEvent }) => (gamesTop.current = nativeEvent.layout.height)}
+            style={styles.aboveGames}
+        >
             {liveGames
                 .filter((game) => game.teamId === teamId)
                 .map((game) => (
@@ -37,7 +48,11 @@ function TeamDetail({ team, players }) {
                     />
                 ))}
             <TeamBoard team={team} />
-            <TeamRoster teamId={teamId} players={players} />
+            <TeamRoster
+                teamId={teamId}
+                players={players}
+                onShowGames={team.gameCount > 0 && showGames}
+            />
             {players.length + team.gameCount > 0 && (
                 <SectionHeading
                     title="Games"
@@ -46,7 +61,7 @@ function TeamDetail({ team, players }) {
                     }
                 />
             )}
-        </>
+        </View>
     );
 
     return (
@@ -71,12 +86,12 @@ function TeamDetail({ team, players }) {
             }
         >
             <FlatList
+                ref={list}
                 tabIndex={0}
                 data={games}
                 renderItem={gameRow}
                 windowSize={5}
                 ListHeaderComponent={aboveGames}
-                ListHeaderComponentStyle={styles.aboveGames}
                 contentContainerStyle={screenContent}
             />
         </Screen>

@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setDate } from "date-fns/setDate";
 
-import { calendarDay } from "@/components/newGame/calendarDay";
-import { dateName } from "@/rules/wording";
+import { calendarDay, dateName } from "@/rules/wording";
 import { launchApp, pressButton, sheetClosed } from "@/testing/launchApp";
 import { addTeam, inventPlayers, kickOff } from "@/testing/testApp";
 

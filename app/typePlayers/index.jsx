@@ -29,19 +29,8 @@ export default function TypePlayers({ navigation, route }) {
             title="Type players"
             footer={
                 <View style={layout.row}>
-                    <Button
-                        label="Next player"
-                        maxScale={1.4}
-                        onPress={form.submit}
-                        style={styles.action}
-                    />
-                    <Button
-                        label="Review"
-                        kind="go"
-                        maxScale={1.4}
-                        onPress={review}
-                        style={styles.action}
-                    />
+                    <Button label="Next player" onPress={form.submit} style={styles.action} />
+                    <Button label="Review" kind="go" onPress={review} style={styles.action} />
                 </View>
             }
         >

@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 
+import useOneAtATime from "@/components/base/useOneAtATime";
 import { NO_PLAYER, playerValues } from "@/components/roster/PlayerFields";
 import { playerInput } from "@/rules/inputs";
 
@@ -11,22 +12,18 @@ export default function useTypedPlayers() {
     const form = useForm({ resolver: zodResolver(playerInput), defaultValues: NO_PLAYER });
     const { control, setFocus, formState } = form;
     const [players, setPlayers] = useState([]);
-    const adding = useRef(false);
 
     /** Moves the form's player to the list. Resolves to the new list, unless a field is wrong. */
-    async function keep() {
-        if (adding.current) return undefined;
-        adding.current = true;
+    const keep = useOneAtATime(async () => {
         let kept;
         await form.handleSubmit((player) => {
             kept = [...players, playerValues(player)];
         })();
-        adding.current = false;
         if (!kept) return undefined;
         setPlayers(kept);
         form.reset(NO_PLAYER, { keepFieldsRef: true });
         return kept;
-    }
+    });
 
     async function add() {
         if (await keep()) setFocus("jersey");

@@ -9,7 +9,7 @@ export default [
         ],
         notes: [
             "Both files give each player's total and play numbers, the game's total, and every recalled play with its reason.",
-            "Past games are under **Games** on your team's screen.",
+            "For a past game, open your team and tap **Games**.",
             "**Lock** makes the record final. A locked game can be exported, but never reopened.",
         ],
     },

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
+import { GAP } from "@/assets/styles/measures";
 
 import Icon from "./Icon";
 import Label from "./Label";
@@ -25,9 +26,12 @@ export default function EmptyState({ icon, title, message, children, style }) {
 
 const styles = StyleSheet.create({
     empty: {
+        flexGrow: 1,
         alignItems: "center",
+        justifyContent: "center",
         alignSelf: "center",
         gap: 12,
+        paddingHorizontal: GAP,
         paddingVertical: 32,
         maxWidth: 420,
     },

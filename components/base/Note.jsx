@@ -1,22 +1,28 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 
 import Icon from "./Icon";
 import Label from "./Label";
+import { useLook } from "./theme";
+
+const ICON_SIZE = 20;
 
 /** A line with a glyph. A `problem` is red, carries a warning sign and is read out at once. */
 export default function Note({ problem, icon, children, style }) {
+    // The glyph stays level with the first line, which is as high as it at the usual text size.
+    const { textScale } = useLook();
     const tone = problem ? "error" : "onSurfaceVariant";
     return (
         <View
             role={problem ? "alert" : undefined}
             aria-live={problem ? "polite" : undefined}
-            style={[layout.row, style]}
+            style={[layout.row, styles.note, style]}
         >
             <Icon
                 name={icon ?? (problem ? "alert-outline" : "information-outline")}
-                size={20}
+                size={ICON_SIZE}
+                style={{ marginTop: Math.max(0, ((textScale - 1) * ICON_SIZE) / 2) }}
                 tone={tone}
             />
             <Label kind={problem ? "strong" : "body"} size={15} tone={tone} style={layout.fill}>
@@ -25,3 +31,7 @@ export default function Note({ problem, icon, children, style }) {
         </View>
     );
 }
+
+const styles = StyleSheet.create({
+    note: { alignItems: "flex-start" },
+});

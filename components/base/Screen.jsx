@@ -9,14 +9,23 @@ import Notice from "@/components/dialogs/Notice";
 import Ground from "./Ground";
 import IconButton from "./IconButton";
 import Label from "./Label";
+import PinnedText from "./PinnedText";
+import { schemeStyles } from "./theme";
+
+function Footer({ children }) {
+    const { edge } = useEdge();
+    return (
+        <View style={edge}>
+            <View style={[styles.column, styles.footer]}>
+                <PinnedText>{children}</PinnedText>
+            </View>
+        </View>
+    );
+}
 
 function ScreenNotice() {
     const message = useNoticeMessage();
-    return message ? (
-        <View style={[styles.column, styles.footer]}>
-            <Notice message={message} />
-        </View>
-    ) : null;
+    return message ? <Notice message={message} style={styles.notice} /> : null;
 }
 
 /**
@@ -80,7 +89,7 @@ export default function Screen({
                     <View style={layout.fill}>{children}</View>
                 )}
                 <ScreenNotice />
-                {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+                {footer ? <Footer>{footer}</Footer> : null}
             </KeyboardAvoidingView>
         </Ground>
     );
@@ -88,10 +97,32 @@ export default function Screen({
 
 const styles = StyleSheet.create({
     column: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
-    header: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingRight: GAP },
+    header: {
+        flexDirection: "row",
+        alignItems: "center",
+        minHeight: 56,
+        paddingVertical: 4,
+        paddingRight: GAP,
+    },
     tabHeader: { paddingLeft: MARGIN },
-    content: { gap: 12, paddingHorizontal: MARGIN, paddingTop: GAP, paddingBottom: MARGIN },
+    content: {
+        flexGrow: 1,
+        gap: 12,
+        paddingHorizontal: MARGIN,
+        paddingTop: GAP,
+        paddingBottom: MARGIN,
+    },
+    notice: {
+        alignSelf: "center",
+        maxWidth: READING_WIDTH,
+        marginHorizontal: MARGIN,
+        marginVertical: GAP,
+    },
     footer: { gap: GAP, paddingHorizontal: MARGIN, paddingVertical: GAP },
 });
+
+const useEdge = schemeStyles((colors) =>
+    StyleSheet.create({ edge: { borderTopWidth: 1, borderColor: colors.outlineVariant } }),
+);
 
 export const screenContent = [styles.column, styles.content];

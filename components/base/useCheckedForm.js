@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
 import { useForm } from "react-hook-form";
 
 import { explain } from "./explain";
+import useOneAtATime from "./useOneAtATime";
 
 /**
  * A react-hook-form form checked by a schema from `rules/`. `submit` hands `save` the cleaned
@@ -13,7 +13,6 @@ import { explain } from "./explain";
 export default function useCheckedForm({ schema, values, save }) {
     "use no memo"; // react-hook-form's state is a mutable proxy.
     const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
-    const saving = useRef(false);
 
     function showFailure(error) {
         const name = error.field in values ? error.field : "root";
@@ -28,13 +27,7 @@ export default function useCheckedForm({ schema, values, save }) {
         }
     }
 
-    async function submit() {
-        if (saving.current) return;
-        saving.current = true;
-        await form.handleSubmit(saveOrExplain)();
-        saving.current = false;
-    }
-
+    const submit = useOneAtATime(() => form.handleSubmit(saveOrExplain)());
     const { errors, isDirty } = form.formState;
     const { control, setValue, setFocus } = form;
     return {

@@ -24,7 +24,12 @@ export default function Notice({ message, compact, style }) {
 
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({
-        notice: { padding: 12, borderRadius: RADIUS, backgroundColor: colors.inverseSurface },
+        notice: {
+            paddingHorizontal: 14,
+            paddingVertical: 10,
+            borderRadius: RADIUS,
+            backgroundColor: colors.inverseSurface,
+        },
         compact: { alignSelf: "stretch", justifyContent: "center", paddingVertical: 0 },
     }),
 );

@@ -1,35 +1,29 @@
-import { use, useEffect } from "react";
-import {
-    KeyboardAvoidingView,
-    Pressable,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from "react-native";
+import { use, useEffect, useState } from "react";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { GAP, MARGIN } from "@/assets/styles/measures";
+import { GAP, MARGIN, READING_WIDTH } from "@/assets/styles/measures";
 import Label from "@/components/base/Label";
+import PinnedText from "@/components/base/PinnedText";
 import { schemeStyles } from "@/components/base/theme";
 import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { onBackButton } from "@/device/backButton";
 
+import DiscardActions from "./DiscardActions";
 import { NoticeMessageContext } from "./hooks";
 import Notice from "./Notice";
 
-const WIDTH = 560;
-
 /**
  * A dialog at the foot of the screen, under the thumb. Its content scrolls; its `actions` stay above
- * the keyboard. While it `holdsTyping`, a stray tap outside does not close it.
+ * the keyboard. While it `holdsTyping`, a stray tap outside does nothing and Back asks first.
  */
 export default function Sheet({ title, actions, holdsTyping, onClose, children }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { width } = useWindowDimensions();
     const notice = use(NoticeMessageContext);
-    useEffect(() => onBackButton(onClose), [onClose]);
+    const [asking, setAsking] = useState(false);
+    const goBack = () => (holdsTyping ? setAsking(!asking) : onClose());
+    useEffect(() => onBackButton(goBack));
     useAnnouncement(title);
 
     return (
@@ -44,11 +38,8 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
                 role="dialog"
                 aria-modal
                 aria-label={title}
-                onAccessibilityEscape={onClose}
-                style={[
-                    styles.sheet,
-                    { width: Math.min(width, WIDTH), paddingBottom: insets.bottom + 12 },
-                ]}
+                onAccessibilityEscape={goBack}
+                style={[styles.sheet, { paddingBottom: insets.bottom + 12 }]}
             >
                 {notice ? <Notice message={notice} style={styles.notice} /> : null}
                 <ScrollView
@@ -61,7 +52,15 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
                     </Label>
                     {children}
                 </ScrollView>
-                {actions ? <View style={styles.actions}>{actions}</View> : null}
+                <PinnedText>
+                    <View style={styles.actions}>
+                        {asking ? (
+                            <DiscardActions onKeep={() => setAsking(false)} onDiscard={onClose} />
+                        ) : (
+                            actions
+                        )}
+                    </View>
+                </PinnedText>
             </View>
         </KeyboardAvoidingView>
     );
@@ -73,6 +72,8 @@ const useStyles = schemeStyles((colors) =>
         outside: { flexGrow: 1 },
         sheet: {
             flexShrink: 1,
+            width: "100%",
+            maxWidth: READING_WIDTH,
             alignSelf: "center",
             overflow: "hidden",
             borderTopLeftRadius: 24,

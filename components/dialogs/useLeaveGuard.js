@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 
+import discardQuestion from "./discardQuestion";
 import { useDialogs } from "./hooks";
 
 /**
@@ -14,13 +15,7 @@ export default function useLeaveGuard(hasUnsavedTyping) {
 
     // Under another screen, such as the review of an import, that one does the asking.
     usePreventRemove(useIsFocused() && hasUnsavedTyping, async ({ data }) => {
-        const question = {
-            title: "Discard what you entered?",
-            confirmLabel: "Discard",
-            cancelLabel: "Keep editing",
-            danger: true,
-        };
-        if (allowed.current || (await confirm(question))) navigation.dispatch(data.action);
+        if (allowed.current || (await confirm(discardQuestion))) navigation.dispatch(data.action);
     });
 
     return function allowLeaving() {

@@ -21,7 +21,7 @@ export default function ReadButton({ reading, problem, ...rest }) {
     return (
         <>
             {problem ? <Note problem>{problem}</Note> : null}
-            <Button kind="go" maxScale={1.4} {...rest} />
+            <Button kind="go" {...rest} />
         </>
     );
 }

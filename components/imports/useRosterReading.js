@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { explain } from "@/components/base/explain";
+import useOneAtATime from "@/components/base/useOneAtATime";
 import Refusal from "@/rules/Refusal";
 import { hasPlayers, rowsToReview } from "@/rules/roster/review";
 
@@ -14,7 +15,6 @@ export default function useRosterReading(teamId, { failure, noRoster }) {
     const navigation = useNavigation();
     const [reading, setReading] = useState(false);
     const [problem, setProblem] = useState(null);
-    const busy = useRef(false);
 
     function review(text) {
         if (text === undefined || !navigation.isFocused()) return;
@@ -23,17 +23,14 @@ export default function useRosterReading(teamId, { failure, noRoster }) {
         navigation.navigate("ImportReview", { teamId, rows });
     }
 
-    async function read(getText) {
-        if (busy.current) return;
-        busy.current = true;
+    const read = useOneAtATime(async (getText) => {
         setReading(true);
         setProblem(null);
         await getText()
             .then(review)
             .catch((error) => setProblem(explain(error, failure)));
-        busy.current = false;
         setReading(false);
-    }
+    });
 
     return { read, reading, problem, clearProblem: () => setProblem(null) };
 }

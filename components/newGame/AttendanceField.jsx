@@ -5,7 +5,7 @@ import { useDialogs } from "@/components/dialogs/hooks";
 import AttendanceSheet from "@/components/roster/AttendanceSheet";
 import JerseyGrid from "@/components/roster/JerseyGrid";
 import SectionHeading from "@/components/teams/SectionHeading";
-import { fullName, isAvailable } from "@/rules/players";
+import { isAvailable, numberAndName } from "@/rules/players";
 import { STATUS_NAMES } from "@/rules/wording";
 
 const ICONS = { absent: "account-off-outline", injured: "bandage" };
@@ -41,7 +41,7 @@ export default function AttendanceField({ control, players }) {
                 <ListRow
                     key={player.id}
                     icon={ICONS[player.status]}
-                    title={`#${player.jersey} ${fullName(player)}`}
+                    title={numberAndName(player)}
                     detail={`${STATUS_NAMES[player.status]}: ${player.reason}`}
                     onPress={() => mark(player)}
                 />

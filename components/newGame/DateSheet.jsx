@@ -7,8 +7,7 @@ import { MARGIN, TARGET } from "@/assets/styles/measures";
 import Icon from "@/components/base/Icon";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
-
-import { calendarDay } from "./calendarDay";
+import { calendarDay } from "@/rules/wording";
 
 registerTranslation("en", en);
 

@@ -5,7 +5,7 @@ import layout from "@/assets/styles/layout";
 import Heading from "@/components/base/Heading";
 import Note from "@/components/base/Note";
 import JerseyGrid from "@/components/roster/JerseyGrid";
-import { sidesOf } from "@/rules/report/plays";
+import { sidesOf } from "@/rules/game/setup";
 import { useGame } from "@/stores/hooks";
 
 const NARROWEST_TILE = 52;

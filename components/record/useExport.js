@@ -1,6 +1,7 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { explain } from "@/components/base/explain";
+import useOneAtATime from "@/components/base/useOneAtATime";
 import { exportCsv, exportPdf } from "@/device/exportFile";
 import { reportCsv } from "@/rules/report/csv";
 import { fileStem } from "@/rules/report/fileName";
@@ -19,12 +20,9 @@ const EXPORTS = {
  */
 export default function useExport(report) {
     const [{ busy, failure }, setProgress] = useState({});
-    // Android refuses a second share sheet, and a double tap can beat the next render.
-    const running = useRef(false);
 
-    async function start(format) {
-        if (running.current) return;
-        running.current = true;
+    // Android refuses a second share sheet.
+    const start = useOneAtATime(async (format) => {
         setProgress({ busy: format });
         const outcome = await EXPORTS[format](report).then(
             () => ({}),
@@ -32,9 +30,8 @@ export default function useExport(report) {
                 failure: { format, message: explain(error, `The ${format} was not exported`) },
             }),
         );
-        running.current = false;
         setProgress(outcome);
-    }
+    });
 
     return { start, busy, failure };
 }

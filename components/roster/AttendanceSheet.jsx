@@ -1,17 +1,18 @@
 import { useWatch } from "react-hook-form";
 
+import Button from "@/components/base/Button";
 import Choices from "@/components/base/Choices";
 import FormField from "@/components/base/FormField";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import FormSheet from "@/components/dialogs/FormSheet";
 import { attendanceInput } from "@/rules/inputs";
-import { fullName } from "@/rules/players";
+import { numberAndName } from "@/rules/players";
 import { STATUS_NAMES } from "@/rules/wording";
 
 const STATUSES = Object.entries(STATUS_NAMES).map(([value, label]) => ({ value, label }));
 
 /** Marks a player available, absent or injured. `onSave` gets `{ status, reason }`. */
-export default function AttendanceSheet({ player, onSave, onClose, children }) {
+export default function AttendanceSheet({ player, onSave, onFix, onClose }) {
     const form = useCheckedForm({
         schema: attendanceInput,
         values: { status: player.status, reason: player.reason ?? "" },
@@ -23,7 +24,7 @@ export default function AttendanceSheet({ player, onSave, onClose, children }) {
     const status = useWatch({ control: form.control, name: "status" });
 
     return (
-        <FormSheet title={`#${player.jersey} ${fullName(player)}`} form={form} onClose={onClose}>
+        <FormSheet title={numberAndName(player)} form={form} onClose={onClose}>
             <Choices
                 label="Status"
                 options={STATUSES}
@@ -38,7 +39,15 @@ export default function AttendanceSheet({ player, onSave, onClose, children }) {
                     onSubmitEditing={form.submit}
                 />
             )}
-            {children}
+            {onFix && (
+                <Button
+                    icon="pencil-outline"
+                    label="Fix number or name"
+                    // It replaces this sheet, which would lose a typed reason.
+                    disabled={form.isDirty}
+                    onPress={onFix}
+                />
+            )}
         </FormSheet>
     );
 }

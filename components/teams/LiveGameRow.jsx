@@ -11,20 +11,31 @@ import { dateName } from "@/rules/wording";
 /** The way back into a game that is still being counted. */
 export default function LiveGameRow({ game: { teamName, opponent, date }, onPress }) {
     const styles = useStyles();
-    const title = `${teamName} vs ${opponent}`;
     return (
         <Tappable
-            aria-label={`Resume ${title}, ${dateName(date)}`}
+            aria-label={`Resume ${teamName} vs ${opponent}, ${dateName(date)}`}
             onPress={onPress}
             style={[layout.row, styles.row]}
         >
             <View style={layout.fill}>
-                <Label kind="section" size={15} tone="onPrimaryContainer">
+                <Label kind="section" size={15} maxScale={1.5} tone="onPrimaryContainer">
                     Live · {dateName(date)}
                 </Label>
-                <Label kind="title" size={24} maxScale={1.5} tone="onPrimaryContainer">
-                    {title}
-                </Label>
+                <View style={styles.matchup}>
+                    {[teamName, `vs ${opponent}`].map((part) => (
+                        <Label
+                            key={part}
+                            kind="title"
+                            size={24}
+                            maxScale={1.5}
+                            numberOfLines={1}
+                            tone="onPrimaryContainer"
+                            style={styles.part}
+                        >
+                            {part}
+                        </Label>
+                    ))}
+                </View>
             </View>
             <View style={layout.centred}>
                 <Icon name="play-circle" size={34} tone="lampGreen" />
@@ -46,5 +57,7 @@ const useStyles = schemeStyles((colors) =>
             borderColor: colors.onFieldOutline,
             backgroundColor: colors.primaryContainer,
         },
+        matchup: { flexDirection: "row", flexWrap: "wrap", columnGap: 5 },
+        part: { maxWidth: "100%" },
     }),
 );

@@ -10,7 +10,7 @@ import JerseyGrid from "@/components/roster/JerseyGrid";
 import SectionHeading from "./SectionHeading";
 import TeamPlayerSheet from "./TeamPlayerSheet";
 
-export default function TeamRoster({ teamId, players }) {
+export default function TeamRoster({ teamId, players, onShowGames }) {
     const navigation = useNavigation();
     const { openSheet } = useDialogs();
 
@@ -30,14 +30,22 @@ export default function TeamRoster({ teamId, players }) {
                     icon="account-plus-outline"
                     label="Add players"
                     onPress={() => navigation.navigate("AddPlayers", { teamId })}
-                    style={styles.half}
+                    style={styles.link}
                 />
                 <Button
                     icon="view-grid-outline"
                     label="Lineups"
                     onPress={() => navigation.navigate("Lineups", { teamId })}
-                    style={styles.half}
+                    style={styles.link}
                 />
+                {onShowGames && (
+                    <Button
+                        icon="flag-checkered"
+                        label="Games"
+                        onPress={onShowGames}
+                        style={styles.link}
+                    />
+                )}
             </View>
             <SectionHeading title="Roster" aside="Tap a player to edit" />
             <JerseyGrid
@@ -50,5 +58,5 @@ export default function TeamRoster({ teamId, players }) {
 }
 
 const styles = StyleSheet.create({
-    half: { flexGrow: 1, minWidth: "45%" },
+    link: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useState } from "react";
 
+import useOneAtATime from "@/components/base/useOneAtATime";
 import { announce } from "@/device/announce";
 import { usePurchases } from "@/stores/hooks";
 
@@ -15,7 +16,6 @@ export default function useShop(onUnlocked) {
     const [attempt, setAttempt] = useState(0);
     const [outcome, setOutcome] = useState(null);
     const [waiting, setWaiting] = useState(false);
-    const asking = useRef(false);
 
     useEffect(() => {
         refresh();
@@ -27,17 +27,14 @@ export default function useShop(onUnlocked) {
         setAttempt(attempt + 1);
     }
 
-    async function askStore(action) {
-        if (asking.current) return;
-        asking.current = true;
+    const askStore = useOneAtATime(async (action) => {
         setWaiting(true);
         const result = await action();
         if (result === "success" || result === "restored") await onUnlocked();
-        asking.current = false;
         setWaiting(false);
         setOutcome(result);
         announce(OUTCOMES[result].message);
-    }
+    });
 
     return {
         products,

@@ -5,7 +5,7 @@ import { meetOpponent } from "@/testing/playedGame";
 import { kickOff, runPlays } from "@/testing/testApp";
 
 import { reviewText } from "./imports";
-import { button, field, sheetClosed } from "./screen";
+import { button, closeSheet, field } from "./screen";
 import { buttonStarting } from "./teams";
 
 /** The Hawks' free games: one locked, one paired and ended, and one live with a recall and an injury. */
@@ -33,11 +33,6 @@ const press = (page, name) => buttonStarting(page, name).first().click();
 
 const back = (page) => button(page, "Back").click();
 
-async function closeSheet(page, label = "Cancel") {
-    await button(page.getByRole("dialog"), label).click();
-    await sheetClosed(page);
-}
-
 async function discard(page) {
     await back(page);
     await closeSheet(page, "Discard");
@@ -50,20 +45,20 @@ async function besideTheLiveGame(page, visit) {
     await visit("Play sheet", "Play #3");
     await press(page, "Correct players");
     await visit("Correction sheet", "Who was in play #3?");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await press(page, "Add missed play");
     await visit("Missed play sheet", "Add a missed play");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await back(page);
 
     await press(page, "Players$");
     await visit("Players", "Players");
     await press(page, "2 Bo");
     await visit("Attendance sheet", "#2 Bo");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await press(page, "Minimum");
     await visit("Minimum sheet", "This game's minimum");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await back(page);
     await back(page);
 }
@@ -74,7 +69,7 @@ async function teamScreens(page, visit) {
     await visit("Team", "Roster");
     await press(page, "2 Bo");
     await visit("Player sheet", "Edit #2");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await press(page, "Edit team");
     await field(page, "Minimum plays").fill("100");
     await press(page, "Save team");
@@ -99,7 +94,7 @@ async function newGame(page, visit) {
     await visit("New Game", "New Game");
     await press(page, "Date");
     await visit("Date sheet", "Date of the game");
-    await closeSheet(page);
+    await closeSheet(page, "Cancel");
     await press(page, "Start");
     await visit("Still live sheet", "A game is still live");
     await press(page, "Start anyway");

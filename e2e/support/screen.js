@@ -7,6 +7,12 @@ export const field = (page, name) => page.getByRole("textbox", { name, exact: tr
 
 export const sheetClosed = (page) => expect(page.getByTestId("sheet")).toHaveCount(0);
 
+/** Presses one of the open sheet's buttons, and waits until the sheet is gone. */
+export async function closeSheet(page, label) {
+    await button(page.getByRole("dialog"), label).click();
+    await sheetClosed(page);
+}
+
 /** Checks scoreboard values by their accessible labels. */
 export async function expectBoard(page, { playsRun, stillShort, onField }) {
     const lamps = [

@@ -9,27 +9,32 @@ import { listGames, listLiveGames } from "@/storage/loadGames";
 import { deleteUnstartedGames } from "@/storage/saveGames";
 import * as stored from "@/storage/teams";
 
+// Screens read afresh whenever they come to the front. What has not changed is not drawn again.
+const unlessSame = (known, read) => (JSON.stringify(known) === JSON.stringify(read) ? known : read);
+
 /** Teams and live games; and by team id, once loaded, `squads` (players, lineups) and `games`. */
 export function createTeamsStore({ database, now, newId }) {
     return createStore((set, get) => {
         async function load() {
+            const teams = await stored.listTeams(database);
+            const liveGames = await listLiveGames(database);
             set({
-                teams: await stored.listTeams(database),
-                liveGames: await listLiveGames(database),
+                teams: unlessSame(get().teams, teams),
+                liveGames: unlessSame(get().liveGames, liveGames),
             });
         }
 
-        async function loadSquad(teamId) {
-            const squad = await stored.loadSquad(database, teamId);
-            set({ squads: { ...get().squads, [teamId]: squad } });
-            return squad;
+        function keep(kind, teamId, read) {
+            const known = get()[kind];
+            set({ [kind]: { ...known, [teamId]: unlessSame(known[teamId], read) } });
+            return read;
         }
 
-        async function loadGames(teamId) {
-            const games = await listGames(database, teamId);
-            set({ games: { ...get().games, [teamId]: games } });
-            return games;
-        }
+        const loadSquad = async (teamId) =>
+            keep("squads", teamId, await stored.loadSquad(database, teamId));
+
+        const loadGames = async (teamId) =>
+            keep("games", teamId, await listGames(database, teamId));
 
         // Each change is worked out from the squad that the one before it left.
         const inTurn = pLimit(1);

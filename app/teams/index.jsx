@@ -1,10 +1,10 @@
-import { StyleSheet } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 
 import Button from "@/components/base/Button";
 import EmptyState from "@/components/base/EmptyState";
 import IconButton from "@/components/base/IconButton";
 import Loaded from "@/components/base/Loaded";
-import Screen from "@/components/base/Screen";
+import Screen, { screenContent } from "@/components/base/Screen";
 import { useAttempt } from "@/components/dialogs/hooks";
 import LiveGameRow from "@/components/teams/LiveGameRow";
 import TeamBoard from "@/components/teams/TeamBoard";
@@ -27,16 +27,43 @@ function SchemeSwitch() {
     );
 }
 
+function NoTeams() {
+    return (
+        <>
+            <TeamBoard />
+            <EmptyState
+                icon="football-helmet"
+                title="Add your first team."
+                message="All it takes is a name and your league's minimum plays. The roster comes next, and it all stays on this device."
+            />
+        </>
+    );
+}
+
 export default function Teams({ navigation }) {
     const teams = useTeams((state) => state.teams);
     const liveGames = useTeams((state) => state.liveGames);
     const load = useTeams((state) => state.load);
     const isEmpty = teams.length === 0;
 
+    const renderRow = ({ item, index }) =>
+        index < liveGames.length ? (
+            <LiveGameRow
+                game={item}
+                onPress={() => navigation.navigate("Live", { gameId: item.id })}
+            />
+        ) : (
+            <TeamCard
+                team={item}
+                onPress={() => navigation.navigate("Team", { teamId: item.id })}
+            />
+        );
+
     return (
         <Loaded load={load} ready>
             <Screen
                 isTab
+                scrolls={false}
                 title="Teams"
                 actions={<SchemeSwitch />}
                 footer={
@@ -48,30 +75,15 @@ export default function Teams({ navigation }) {
                     />
                 }
             >
-                {liveGames.map((game) => (
-                    <LiveGameRow
-                        key={game.id}
-                        game={game}
-                        onPress={() => navigation.navigate("Live", { gameId: game.id })}
-                    />
-                ))}
-                {teams.map((team) => (
-                    <TeamCard
-                        key={team.id}
-                        team={team}
-                        onPress={() => navigation.navigate("Team", { teamId: team.id })}
-                    />
-                ))}
-                {isEmpty && (
-                    <>
-                        <TeamBoard />
-                        <EmptyState
-                            icon="football-helmet"
-                            title="Add your first team."
-                            message="All it takes is a name and your league's minimum plays. The roster comes next, and it all stays on this device."
-                        />
-                    </>
-                )}
+                <FlatList
+                    tabIndex={0}
+                    data={[...liveGames, ...teams]}
+                    renderItem={renderRow}
+                    initialNumToRender={4}
+                    windowSize={3}
+                    ListEmptyComponent={NoTeams}
+                    contentContainerStyle={screenContent}
+                />
             </Screen>
         </Loaded>
     );

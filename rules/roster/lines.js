@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { INVISIBLE } from "../inputs";
+import { INVISIBLE } from "../invisible";
 
 // A spreadsheet quotes a cell that holds a line break.
 const QUOTED_CELL = /(?<=^|[,;\t])"(?:[^"]|""){1,500}"(?=[,;\t]|$)/gm;

@@ -37,8 +37,9 @@ export function namePair(tokens) {
 
 function nameParts(tokens, twoPartNames) {
     const [one, other] = namePair(tokens);
-    const joined = other && (twoPartNames || isOneName(one)) && couldBeName(other.words);
-    return joined ? [one, other] : [one];
+    if (!other || !(twoPartNames || isOneName(one))) return [one];
+    // "August" is no name alone, but "Jones, August" is.
+    return couldBeName([one.words[0], ...other.words]) ? [one, other] : [one];
 }
 
 const inOrder = ({ words }, suffix) => nameOf(words.slice(0, 1), words.slice(1), suffix);

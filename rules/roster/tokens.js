@@ -1,7 +1,7 @@
 import {
     DETAIL,
+    isLooseDetail,
     JERSEY_LABEL,
-    LOOSE_DETAIL,
     NAME_LABEL,
     OTHER_LABEL,
     RELATIVE,
@@ -30,12 +30,12 @@ export const withoutAsides = (text) =>
 function withoutPositions(all) {
     const mixedCase = all.some((word) => word !== word.toUpperCase());
     const leads =
-        mixedCase && all.length > 2 && /^(?:[CGTKPS]|DE|TE)$/.test(all[0]) && all[1].length > 1;
+        mixedCase && all.length > 2 && /^(?:[CGTKPS]|DE|NG|TE)$/.test(all[0]) && all[1].length > 1;
     const words = leads ? all.slice(1) : all;
-    const inCapitals = words.findIndex((word, at) => at > 0 && /^(?:DE|TE)$/.test(word));
+    const inCapitals = words.findIndex((word, at) => at > 0 && /^(?:DE|NG|TE)$/.test(word));
     if (mixedCase && inCapitals > 0) return words.slice(0, inCapitals);
     let end = words.length;
-    while (end > 2 && LOOSE_DETAIL.test(words[end - 1])) end -= 1;
+    while (end > 2 && isLooseDetail(words[end - 1])) end -= 1;
     return words.slice(0, end);
 }
 
@@ -43,7 +43,7 @@ function kindOf(text) {
     if (STAFF.test(text)) return "staff";
     if (SUFFIX.test(text)) return "suffix";
     if (RELATIVE.test(text)) return "relative";
-    return LOOSE_DETAIL.test(text) || SCHOOL.test(text) ? "detail" : "text";
+    return isLooseDetail(text) || SCHOOL.test(text) ? "detail" : "text";
 }
 
 function readCell(cell, tokens, cellBreak) {

@@ -6,7 +6,7 @@ const wordSet = (words) => new Set(words.trim().split(/\s+/));
 const START = String.raw`(?<![\p{L}\p{M}\d'’])`;
 const END = String.raw`(?![\p{L}\p{M}\d'’])`;
 
-const POSITIONS = either(`qb rb wr cb ol dl lb db fb hb tb wb ss fs dt nt ng ot og lt rt lg rg ls
+const POSITIONS = either(`qb rb wr cb ol dl lb db fb hb tb wb ss fs dt nt ot og lt rt lg rg ls
     olb ilb mlb ath kr quarter_back running_back half_back full_back tail_back wing_back line_backer
     corner_back wide_receiver receiver tight_end line_?m[ae]n [od]-line kicker punter nose_guard
     (?:offensive|defensive)_(?:line(?:m[ae]n)?|back|end|tackle|guard) (?:free|strong)_safety
@@ -44,13 +44,15 @@ const DETAILS = [
 /** What a roster says about a player besides the jersey and the name. */
 export const DETAIL = new RegExp(`${START}(?:${DETAILS.join("|")})${END}`, "giu");
 
-/** Positions and values that are also initials or parts of names. */
-export const LOOSE_DETAIL = new RegExp(
+const LOOSE_DETAIL = new RegExp(
     `^(?:${either(`de te pr [cgtkps] center guard tackle safety corner end line offense defense
         starters subs bench backups special_teams
-        yes no true false active paid male female [mf] y[smlx]l? a[sml] xl tb[ad]`)})$`,
+        yes no true false active paid male female [mf] y[smlx]l? a[sm] xl tb[ad]`)})$`,
     "i",
 );
+
+/** A position or value that is also an initial or part of a name. Al and Ng are only names. */
+export const isLooseDetail = (text) => LOOSE_DETAIL.test(text) || /^(?:AL|NG)$/.test(text);
 
 export const JERSEY_LABEL = new RegExp(
     String.raw`${START}(?:(?:jersey|uniform|shirt)(?: (?:number|num|no))?|number|num|no|nr|n°)[ .:#=]{0,4}(?=\d)`,

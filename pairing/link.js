@@ -5,7 +5,7 @@ import { openLedger } from "./ledger";
 import { HEARTBEAT_MS } from "./limits";
 import { newSecret } from "./messages";
 import { startSession } from "./session";
-import { createAlarm } from "./timing";
+import { AFTER_PAINT_MS, createAlarm } from "./timing";
 
 // Looking at an old game's summary should not put the phone on the air.
 const LINKED_FOR_MS = 24 * 60 * 60 * 1000;
@@ -17,6 +17,7 @@ const LINKED_FOR_MS = 24 * 60 * 60 * 1000;
 export async function openLink({ shelf, currentGame, onChange, ...device }) {
     const { network, timers, now, randomBytes } = device;
     const wifiCheck = createAlarm(timers);
+    const afterPaint = createAlarm(timers);
     const ledger = await openLedger({ shelf, currentGame, onChange: onLedgerChange });
     const token = ledger.pairing?.token ?? newSecret(randomBytes);
     // The host or the guest, and the function that started it.
@@ -76,6 +77,7 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         side = startedBy = null;
         stopping?.stop();
         wifiCheck.clear();
+        afterPaint.clear();
         accessChecks += 1;
         problem = null;
         denied = false;
@@ -117,7 +119,7 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         isFinal: ledger.isFinal,
         wake,
         stop,
-        gameChanged: ledger.refresh,
+        gameChanged: () => afterPaint.set(AFTER_PAINT_MS, ledger.refresh),
 
         resumeIfRecent() {
             const { state, createdAt } = currentGame();

@@ -105,7 +105,6 @@ export function startSession({ wire, welcome, ledger, now, timers, onChange, onE
             wire.handOver({ onMessage, onEnd: stop }, welcome);
         },
         sync,
-        close: wire.close,
         view: () => ({
             connected: peerBeat !== null,
             caughtUp: peerBeat !== null && ledger.peer.seq >= peerSent,

@@ -1,3 +1,6 @@
+/** Long enough for a tap to be painted first, and short enough that a banner seems instant. */
+export const AFTER_PAINT_MS = 35;
+
 /** One timer. Setting it again replaces what was set before. */
 export function createAlarm(timers) {
     let timer = null;

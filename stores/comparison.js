@@ -1,16 +1,22 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import { AFTER_PAINT_MS } from "@/pairing/timing";
 import { createReferee } from "@/rules/comparison/referee";
 import { remedyFor } from "@/rules/comparison/settling";
 import { NEVER_PAIRED } from "@/rules/comparison/verdict";
 import Refusal from "@/rules/Refusal";
 import { freezeVerdict, keepCount, loadComparison, rememberBanners } from "@/storage/comparison";
 
-// Long enough for a tap to be painted first, and short enough that a banner seems instant.
-const AFTER_PAINT_MS = 35;
-
-const NOTHING = { banner: null, progress: null, verdict: null, differences: [], tallies: null };
+const NOTHING = {
+    banner: null,
+    progress: null,
+    theirEnd: null,
+    verdict: null,
+    differences: [],
+    tallies: null,
+};
 
 const UNREAD = {
     line: "The other phone's count could not be read, so it was not checked.",
@@ -24,9 +30,10 @@ const gameFacts = (game) => [game.plays, game.rosters, game.state];
 /**
  * How the open game's two records compare.
  *
- * - `banner`: null, or `{ title, shortTitle, detail, more }` for the first difference that is not
+ * - `banner`: null, or `{ title, detail, more, wordings }` for the first difference that is not
  *   set aside. `more` counts the others.
  * - `progress`: null, or a short line for the status row, such as "In step through #12".
+ * - `theirEnd`: null, or the sentence that says that the other phone has ended its game.
  * - `verdict`: null in a solo game, else `{ line, notes }` (strings) for the summary and reports.
  * - `differences`, each with its `key` and `standing`, and `tallies` by phone, for Review.
  */
@@ -66,18 +73,15 @@ export function createComparisonStore(dependencies) {
                 return set({ ...NOTHING, verdict, ...locked });
             }
 
-            const { raised, isNewBanner, banner, ...view } = open.referee.judge(current);
-            set({
-                ...view,
-                banner: shallow(banner, get().banner) ? get().banner : banner,
-                ...locked,
-            });
+            const { raised, isNewBanner, ...view } = open.referee.judge(current);
+            set({ ...view, ...locked });
             if (locked) return;
             if (isNewBanner) haptics.warn();
             saveBanners(raised);
         }
 
-        function onChange({ urgent } = {}) {
+        /** Compares again, if anything has changed: at once if `urgent`, or else after `delay`. */
+        function onChange({ urgent, delay }) {
             if (!open?.memory) return;
             const current = moment();
             const { game, link } = current;
@@ -90,7 +94,7 @@ export function createComparisonStore(dependencies) {
             if (!waitEnded && shallow(facts, open.facts)) return;
             open.facts = facts;
             if (urgent) refresh();
-            else timer ??= timers.setTimeout(refresh, AFTER_PAINT_MS);
+            else timer ??= timers.setTimeout(refresh, delay);
         }
 
         function switchTo(game) {
@@ -111,10 +115,11 @@ export function createComparisonStore(dependencies) {
         const stopListening = [
             gameStore.subscribe(({ game }, { game: before }) => {
                 if (game?.id !== before?.id) switchTo(game);
-                else if (game !== before) onChange({ urgent: game.state !== before.state });
+                else if (game !== before)
+                    onChange({ urgent: game.state !== before.state, delay: AFTER_PAINT_MS });
             }),
             // The summary opens on the peer's record, so its arrival is not put off.
-            pairing.subscribe(() => onChange({ urgent: !open?.referee })),
+            pairing.subscribe(() => onChange({ urgent: !open?.referee, delay: 0 })),
         ];
 
         /** The differences with these keys as they stand now, since either phone may have moved. */
@@ -130,12 +135,7 @@ export function createComparisonStore(dependencies) {
         }
 
         // One at a time, so that a second tap finds the difference already settled.
-        let settling = Promise.resolve();
-        function inTurn(work) {
-            const done = settling.then(work);
-            settling = done.catch(() => {});
-            return done;
-        }
+        const inTurn = pLimit(1);
 
         return {
             ...NOTHING,

@@ -127,13 +127,58 @@ describe("what both phones show", () => {
         await runSlips(phones, [null, null, null]);
         await host.game().recall({ number: 2, reason: "Penalty" });
         await clock.advance(29_900);
-        expect(progress()).toEqual(twice("Waiting: #2 recalled on one phone"));
+        expect(progress()).toEqual([
+            "#2 recalled on your phone only",
+            "#2 recalled on their phone only",
+        ]);
         expect(banners()).toEqual([null, null]);
         await clock.advance(THE_WAIT - 29_900);
         expect(banners()).toEqual([
             "Counts differ on play #2. You recalled it (Penalty), they did not",
             "Counts differ on play #2. They recalled it (Penalty), you did not",
         ]);
+    });
+
+    test("an Undo on one phone is named as that, also seconds after the play", async () => {
+        await begin();
+        await runSlips(phones, [null, null]);
+        await Promise.all([host.snap(), guest.snap()]);
+        await host.game().recall({ number: 3 });
+        await clock.advance(A_MOMENT);
+        expect(progress()).toEqual([
+            "#3 recalled on your phone only",
+            "#3 recalled on their phone only",
+        ]);
+    });
+
+    test("after a double tap was undone, the next play is awaited from whoever lacks it", async () => {
+        await begin();
+        await Promise.all([host.snap(), guest.snap()]);
+        await host.snap();
+        await host.game().recall({ number: 2 });
+        await clock.advance(28_000);
+        await guest.snap();
+        await clock.advance(A_MOMENT);
+        expect(progress()).toEqual([
+            "Waiting for you to tap their #2",
+            "Waiting for them to tap your #2",
+        ]);
+    });
+
+    test("a phone is told that the other has ended, after its own last tap, until it reopens", async () => {
+        await begin();
+        await guest.snap();
+        await guest.game().end();
+        await clock.advance(A_MOMENT);
+        expect(comparison(host).progress).toBe("Waiting for #1");
+        expect(onBoth(({ theirEnd }) => theirEnd)).toEqual(["They have ended their game.", null]);
+        await host.snap();
+        await clock.advance(A_MOMENT);
+        expect(comparison(host).progress).toBe("They have ended their game");
+
+        await guest.game().reopen();
+        await clock.advance(A_MOMENT);
+        expect(comparison(host)).toMatchObject({ progress: "In step through #1", theirEnd: null });
     });
 
     test("recalled on both: nothing", async () => {
@@ -302,7 +347,7 @@ describe("settling", () => {
         await runSlips(phones, [null, "missed", null]);
         const key = firstKey(host);
         await comparison(guest).settle(firstKey(guest));
-        await clock.advance(1);
+        await clock.advance(A_MOMENT);
         await expect(comparison(host).settle(key)).rejects.toThrow("That difference has gone");
         expect(host.game().game.changes).toEqual([]);
     });
@@ -357,6 +402,18 @@ describe("settling", () => {
             more: 1,
         });
     });
+});
+
+test("a snap is neither sent nor compared until it has had time to be painted", async () => {
+    await begin();
+    await clock.advance(A_MOMENT);
+    network.recording.length = 0;
+    await host.snap();
+    await clock.advance(16);
+    expect(network.recording).toEqual([]);
+    expect(progress()).toEqual([null, null]);
+    await clock.advance(34);
+    expect(progress()).toEqual(twice("Waiting for #1"));
 });
 
 test("the verdict is frozen at lock", async () => {

@@ -2,6 +2,8 @@ import { memoryNetwork } from "@/testing/network";
 import { pairedPhones, twoPhones } from "@/testing/pairedApps";
 import { virtualClock } from "@/testing/virtualClock";
 
+const A_MOMENT = 100;
+
 let phones;
 afterEach(async () => {
     await phones.close();
@@ -205,7 +207,7 @@ test("a message that could not be stored comes again", async () => {
     const { host, guest, clock } = phones;
     failNextWrite(guest, "received_messages");
     await host.snap();
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     expect(guest.pairing()).toMatchObject({ caughtUp: false, peer: { plays: [] } });
     await phones.synced();
     expect(guest.pairing().peer.plays).toHaveLength(1);
@@ -216,12 +218,12 @@ test("a roster that was stored but not yet used is used after a restart, offline
     const { host, guest, clock, network } = phones;
     guest.app.game.setState({ setOpponentRoster: () => {} });
     await host.game().setMinimum({ minPlays: 3 });
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     expect(guest.game().game.rosters.theirs.minPlays).toBe(8);
     expect(guest.pairing().caughtUp).toBe(false);
     network.drop();
     await guest.restart();
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     expect(guest.game().game.rosters.theirs.minPlays).toBe(3);
 });
 
@@ -230,15 +232,15 @@ test("the peer is not seen to have ended until its last play is here", async () 
     const { host, guest, clock, network } = phones;
     network.conditions.lose = 1;
     await host.snap();
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     network.conditions.lose = 0;
     await host.game().end();
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     expect(guest.pairing()).toMatchObject({ caughtUp: false, peer: { ended: false } });
     await phones.synced();
     network.drop();
     await guest.restart();
-    await clock.advance(10);
+    await clock.advance(A_MOMENT);
     expect(guest.pairing().peer).toMatchObject({ ended: true, plays: [{ number: 1 }] });
 });
 
@@ -303,6 +305,21 @@ test("cancelling or leaving before Start takes the host off the air", async () =
     expect(network.adverts.size).toBe(0);
     const { games_started } = await host.app.database.first("SELECT * FROM app_state");
     expect(games_started).toBe(0);
+});
+
+test("a guest that cancels while it dials is not paired by a late answer", async () => {
+    phones = await twoPhones();
+    const { host, guest, clock, network } = phones;
+    const invitation = await phones.invite();
+    network.drop();
+    await guest.pairing().join(invitation);
+    await clock.advance(A_MOMENT);
+    expect(guest.pairing().task).toBe("dialling");
+    await guest.pairing().cancel();
+    network.restore();
+    await clock.advance(30_000);
+    expect(guest.pairing()).toMatchObject({ task: null, link: "unpaired", problem: null });
+    expect(host.pairing()).toMatchObject({ link: "unpaired", code: invitation.code });
 });
 
 test("in a started game, leaving the screen ends a search but not the hosting", async () => {

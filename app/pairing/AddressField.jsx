@@ -1,6 +1,6 @@
 import FormField from "@/components/base/FormField";
 
-export default function AddressField({ ...rest }) {
+export default function AddressField(props) {
     return (
         <FormField
             name="address"
@@ -10,7 +10,7 @@ export default function AddressField({ ...rest }) {
             autoCapitalize="none"
             autoComplete="off"
             autoCorrect={false}
-            {...rest}
+            {...props}
         />
     );
 }

@@ -13,7 +13,7 @@ import OtherDifferences from "@/components/review/OtherDifferences";
 import SettleButtons from "@/components/review/SettleButtons";
 import SideBySide from "@/components/review/SideBySide";
 import TwoTotals from "@/components/review/TwoTotals";
-import { withStanding } from "@/rules/comparison/wording";
+import { withStanding } from "@/rules/comparison/standing";
 import { useComparison, useGame, usePairing } from "@/stores/hooks";
 
 const MOST_URGENT_FIRST = ["open", "note", "kept"];
@@ -24,6 +24,7 @@ function Review() {
     const disconnected = usePairing((state) => state.link === "disconnected");
     const differences = useComparison((state) => state.differences);
     const notes = useComparison((state) => state.verdict?.notes);
+    const theirEnd = useComparison((state) => state.theirEnd);
     const [chosenKey, setChosenKey] = useState(null);
 
     const listed = MOST_URGENT_FIRST.flatMap((standing) => withStanding(differences, standing));
@@ -58,6 +59,7 @@ function Review() {
         >
             {shown ? <SideBySide difference={shown} /> : <NothingToSettle />}
             {locked && <Note icon="lock-outline">This game is locked and can’t be changed.</Note>}
+            {theirEnd && !locked ? <Note icon="flag-checkered">{theirEnd}</Note> : null}
             {disconnected && !locked && (
                 <Note icon="wifi-off">Disconnected. Their count is as it last arrived.</Note>
             )}

@@ -12,44 +12,57 @@ import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { counted } from "@/rules/wording";
 import { useComparison } from "@/stores/hooks";
 
-// The play's number ends the title, so the title must never be cut short.
-const ROOMY = { from: 300, besideText: 120, letter: 7.4 };
-const TIGHT = { besideText: 60, letter: 6.4 };
-const WRAPS_BELOW = 195;
-const WRAPPED = { kind: "small", size: 11, numberOfLines: 2 };
+const ROOMY_FROM = 300;
+// The mean width of a letter, for each point of its size.
+const LETTER = 0.5;
+
+// In the browser, a screen that is covered is laid out with no width.
+const onWidth =
+    (set) =>
+    ({ nativeEvent: { layout: box } }) =>
+        box.width > 0 && set(box.width);
+
+/** One line of the banner: the fullest of its `wordings` that fits `room`. */
+function Line({ wordings, room, size, kind }) {
+    const fits = (words) => words.length * size * LETTER <= room;
+    return (
+        <Label kind={kind} size={size} tone="onErrorContainer" numberOfLines={1} maxScale={1}>
+            {wordings.find(fits) ?? wordings.at(-1)}
+        </Label>
+    );
+}
 
 /** The first open difference, in one row that opens Review. */
 export default function MismatchBanner({ gameId, style }) {
     const styles = useStyles();
     const navigation = useNavigation();
     const banner = useComparison((state) => state.banner);
-    const [width, setWidth] = useState(ROOMY.from);
+    const [width, setWidth] = useState(ROOMY_FROM);
+    const [room, setRoom] = useState(Infinity);
 
     const words = banner && `${banner.title}. ${banner.detail}`;
     useAnnouncement(words);
 
     if (!banner) return null;
     const others = banner.more > 0 ? ` And ${counted(banner.more, "other difference")}.` : "";
-    const roomy = width >= ROOMY.from;
-    const { besideText, letter } = roomy ? ROOMY : TIGHT;
-    const titleFits = banner.title.length * letter <= width - besideText;
-    const line = { tone: "onErrorContainer", numberOfLines: 1, maxScale: 1 };
+    const roomy = width >= ROOMY_FROM;
     return (
         <Tappable
             testID="mismatch-banner"
             aria-label={`${words}.${others} Review`}
             onPress={() => navigation.navigate("Review", { gameId })}
-            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+            onLayout={onWidth(setWidth)}
             style={[styles.banner, !roomy && styles.tight, style]}
         >
             <Icon name="alert-octagon" size={roomy ? 22 : 16} tone="onErrorContainer" />
-            <View style={layout.fill}>
-                <Label kind="strong" size={roomy ? 15 : 13} {...line}>
-                    {titleFits ? banner.title : banner.shortTitle}
-                </Label>
-                <Label size={roomy ? 14 : 13} {...line} {...(width < WRAPS_BELOW && WRAPPED)}>
-                    {banner.detail}
-                </Label>
+            <View onLayout={onWidth(setRoom)} style={layout.fill}>
+                <Line
+                    kind="strong"
+                    size={roomy ? 15 : 13}
+                    room={room}
+                    wordings={banner.wordings.title}
+                />
+                <Line size={roomy ? 14 : 13} room={room} wordings={banner.wordings.detail} />
             </View>
             {(roomy || banner.more > 0) && (
                 <View style={[styles.review, !roomy && styles.count]}>

@@ -4,7 +4,7 @@ import layout from "@/assets/styles/layout";
 import Label from "@/components/base/Label";
 import Panel from "@/components/base/Panel";
 import { sidesInQuestionFirst } from "@/rules/comparison/compare";
-import { isCounted } from "@/rules/game/tally";
+import { isCounted, wasAdded } from "@/rules/game/tally";
 import { timeOfDay } from "@/rules/wording";
 import { useGame } from "@/stores/hooks";
 
@@ -20,7 +20,7 @@ function Marks({ phone, difference }) {
     return (
         <>
             <Label {...SMALL} tone="onSurfaceVariant">
-                {`#${play.number} · ${play.addedAfter === null ? timeOfDay(time) : "added later"}`}
+                {`#${play.number} · ${wasAdded(play) ? "added later" : timeOfDay(time)}`}
             </Label>
             {isCounted(play) ? (
                 sidesInQuestionFirst(difference).map((side) => (

@@ -9,7 +9,7 @@ import Label from "@/components/base/Label";
 import Panel from "@/components/base/Panel";
 import { useLook } from "@/components/base/theme";
 import { totalsByTeam } from "@/rules/comparison/totals";
-import { fullName } from "@/rules/players";
+import { fullName, numberAndName } from "@/rules/players";
 import { useComparison, useGame } from "@/stores/hooks";
 
 const spokenTotal = ({ plays, short }) => (short ? `${plays}, short` : plays);
@@ -36,7 +36,7 @@ function PlayerTotals({ row: { player, ours, theirs, differs } }) {
         <View
             accessible
             role="img"
-            aria-label={`#${player.jersey} ${name}: you ${spokenTotal(ours)}; they ${spokenTotal(theirs)}`}
+            aria-label={`${numberAndName(player)}: you ${spokenTotal(ours)}; they ${spokenTotal(theirs)}`}
             style={[styles.row, styles.player, { borderColor: colors.outlineVariant }]}
         >
             <Label kind="jersey" size={22} maxScale={1.2} tone="jersey" style={styles.jersey}>

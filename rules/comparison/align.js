@@ -1,3 +1,4 @@
+import { wasAdded } from "../game/tally";
 import { bestFit } from "./bestFit";
 import {
     isLate,
@@ -9,7 +10,6 @@ import {
     pairInOrder,
     soleTap,
 } from "./rows";
-import { wasAdded } from "./timeline";
 
 const PAIRS_TO_LEARN_LAG = 6;
 // Two lone plays must explain more than two mismatches, if no tap time speaks for them.

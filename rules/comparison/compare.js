@@ -2,7 +2,8 @@ import { SIDES } from "../game/setup";
 import { tallyPlays } from "../game/tally";
 import { align } from "./align";
 import { bothMarked, missingFrom, playersApart } from "./marks";
-import { mayBeUndone, timelineOf, timeOf, withUnsharedRecalls } from "./timeline";
+import { isPair, soleTap } from "./rows";
+import { mayBeUndone, timelineOf, timeOf, twinsOfAwaited, withUnsharedRecalls } from "./timeline";
 import { isShortOn } from "./totals";
 
 export const otherSide = (side) => (side === "ours" ? "theirs" : "ours");
@@ -19,9 +20,14 @@ function lineUp({ ours, theirs, clockOffset, isHost }) {
     if (!isHost) both.reverse();
 
     const [first, second] = withUnsharedRecalls(...both);
-    const rows = align(first, second).map(({ a, b, twins = [] }) =>
-        isHost ? { ours: a, theirs: b, twins } : { ours: b, theirs: a, twins },
-    );
+    const aligned = align(first, second);
+    const lastPair = aligned.findLastIndex(isPair);
+    const rows = aligned.map((row, index) => {
+        const { a, b } = row;
+        const isAwaited = index > lastPair && soleTap(row).fresh;
+        const twins = isAwaited ? twinsOfAwaited(soleTap(row), a ? second : first) : row.twins;
+        return { ours: isHost ? a : b, theirs: isHost ? b : a, twins: twins ?? [] };
+    });
     const unshared = isHost ? { ours: first, theirs: second } : { ours: second, theirs: first };
     // Until the other phone recalls it too, such a play puts the later ones out of step.
     const unsteadyFrom = (side) =>

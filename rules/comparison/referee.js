@@ -1,8 +1,9 @@
+import { bannerOf } from "./banner";
 import { compareRecords } from "./compare";
-import { memoOf, recognise, withStandings } from "./standing";
+import { progressOf, THEIR_END } from "./progress";
+import { memoOf, recognise, withStanding, withStandings } from "./standing";
 import { noteOn, verdictOf } from "./verdict";
 import { createWait, waitedBeforeLoading } from "./wait";
-import { bannerOf, progressOf, withStanding } from "./wording";
 
 /**
  * Follows one paired game on one phone. It holds what a single comparison cannot know: which taps
@@ -62,6 +63,7 @@ export function createReferee({ kept, raised }, { game, link, now }) {
                     peer,
                     connected: link.link === "connected",
                 }),
+                theirEnd: peer.ended ? `${THEIR_END}.` : null,
                 verdict: verdictOf(comparison, { game, kept, isCurrent: caughtUp || peer.ended }),
             };
         },

@@ -77,3 +77,10 @@ export function withStandings(comparison, { kept, raised, caughtUp }) {
         raised: open.map((found) => wasRaised.get(found) ?? memoOf(found, comparison.tallies)),
     };
 }
+
+export const withStanding = (differences, ...standings) =>
+    differences.filter(({ standing }) => standings.includes(standing));
+
+/** Our last play that the comparison has an answer for, or 0. */
+export const checkedThrough = ({ differences, lastCounted }) =>
+    withStanding(differences, "waiting")[0]?.after ?? lastCounted;

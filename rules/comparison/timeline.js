@@ -1,4 +1,4 @@
-import { isCounted } from "../game/tally";
+import { isCounted, wasAdded } from "../game/tally";
 import { playersApart } from "./marks";
 
 /** How long one phone may be ahead of the other before that is a difference. */
@@ -13,8 +13,6 @@ const REAL_GAP_MS = 10_000;
 
 /** Whether two taps are further apart than the wait. An added play may have no time. */
 export const farApart = (a, b) => a.at !== null && b.at !== null && Math.abs(a.at - b.at) > WAIT_MS;
-
-export const wasAdded = (play) => play.addedAfter !== null;
 
 /** When a play happened, plus `shift`. Null for one that was added without a time. */
 export function timeOf(play, shift) {
@@ -38,9 +36,9 @@ function inOrderPlayed(plays) {
 /**
  * One phone's record as taps in the order played, with `shift` added to its times.
  *
- * A tap is `{ play, at, nextAt, fresh, early, repeat, previous, place }`. It is `fresh` while its wait runs,
- * `early` if it came before the other phone started, and a `repeat` if it came hard on the last one.
- * `place` is how many counted taps come before it.
+ * A tap is `{ play, at, nextAt, recalledAt, fresh, early, repeat, previous, place }`. It is `fresh`
+ * while its wait runs, `early` if it came before the other phone started, and a `repeat` if it came
+ * hard on the last one. `place` is how many counted taps come before it.
  */
 export function timelineOf({ plays, fresh, shift, otherStartedAt }) {
     const counted = [];
@@ -52,6 +50,7 @@ export function timelineOf({ plays, fresh, shift, otherStartedAt }) {
             play,
             at,
             nextAt: null,
+            recalledAt: isCounted(play) ? null : play.recalledAt + shift,
             fresh: fresh.has(play.number),
             early: at !== null && at < otherStartedAt,
             repeat: !wasAdded(play) && at - (last?.at ?? -Infinity) < REPEAT_MS,
@@ -112,3 +111,12 @@ export function withUnsharedRecalls(first, second) {
 /** The plays recalled at `place` of the `other` timeline that could be the counted `tap`. */
 export const recalledTwins = (tap, other, place) =>
     other.unshared[place]?.filter((recalled) => mayBeOnePlay(tap, recalled)) ?? [];
+
+/**
+ * The same for a fresh `tap` that is past the end of `other`. Its number alone proves nothing here:
+ * after a double tap was undone, the other phone's next play takes the recalled number.
+ */
+export const twinsOfAwaited = (tap, other) =>
+    recalledTwins(tap, other, other.counted.length).filter(
+        (recalled) => tap.at <= recalled.recalledAt || closeInTime(tap, recalled),
+    );

@@ -1,6 +1,7 @@
 import { SIDES } from "../game/setup";
 import { counted, timeOfDay } from "../wording";
-import { checkedThrough, detailOf, ON_PAPER, playName, playTitle, withStanding } from "./wording";
+import { checkedThrough, withStanding } from "./standing";
+import { detailOf, ON_PAPER, playName, playTitle } from "./wording";
 
 // More would not fit one line, and the notes name them all.
 const MOST_NAMED = 8;

@@ -24,14 +24,23 @@ export default function useWayOut(gameId, { inSetup, isPaired }) {
 
     function explainRefusal(error) {
         starting.current = false;
-        if (error instanceof UpgradeNeeded) openSheet(UpgradeSheet, { reason: error.message });
-        else notify(explain(error, "The game could not start"));
+        if (!(error instanceof UpgradeNeeded))
+            return notify(explain(error, "The game could not start"));
+        const blocked = { game: game.getState().game, reason: error.message, onStart: start };
+        openSheet(UpgradeSheet, { blocked });
+    }
+
+    // A notice outlasts a navigation only if the two are made together.
+    function sayPaired() {
+        const { theirs } = game.getState().game.rosters;
+        if (theirs) notify(`Paired with ${theirs.name}.`);
     }
 
     async function kickOff() {
         await pairing.getState().cancel();
         if (!(await game.getState().start())) throw new Error(game.getState().unsaved.cause);
         allowLeaving();
+        sayPaired();
         navigation.replace("Live", { gameId });
     }
 
@@ -42,9 +51,10 @@ export default function useWayOut(gameId, { inSetup, isPaired }) {
     }
 
     const onPaired = useEffectEvent(() => {
-        notify(`Paired with ${game.getState().game.rosters.theirs.name}.`);
-        if (inSetup) start();
-        else if (!starting.current) navigation.goBack();
+        if (inSetup) return start();
+        if (starting.current) return;
+        sayPaired();
+        navigation.goBack();
     });
 
     useEffect(() => {

@@ -19,7 +19,7 @@ async function openReview(slips) {
 
 async function backOnLive(playsRun) {
     await sheetClosed();
-    await waitFor(() => expect(screen.queryByTestId("difference")).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId("difference")).not.toBeOnTheScreen());
     expect(screen.getByTestId("plays-run")).toHaveAccessibleName(new RegExp(`: ${playsRun}\\b`));
     expect(screen.queryByTestId("mismatch-banner")).toBeNull();
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/assets/styles/measures";
@@ -5,6 +6,7 @@ import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
 import { useAttempt, useDialogs, useNotify } from "@/components/dialogs/hooks";
 import CorrectPlaySheet from "@/components/record/CorrectPlaySheet";
+import useLiveGameCheck from "@/components/teams/useLiveGameCheck";
 import { remedyFor } from "@/rules/comparison/settling";
 import { useComparison, useGame } from "@/stores/hooks";
 
@@ -14,6 +16,7 @@ const MAX_SCALE = 1.3;
 
 /** The ways to settle one difference. Each changes only this phone, and asks first. */
 export default function SettleButtons({ difference, onSettled }) {
+    const navigation = useNavigation();
     const game = useGame((state) => state.game);
     const reopen = useGame((state) => state.reopen);
     const settle = useComparison((state) => state.settle);
@@ -21,6 +24,7 @@ export default function SettleButtons({ difference, onSettled }) {
     const attempt = useAttempt();
     const notify = useNotify();
     const keepCount = useKeepCount(onSettled);
+    const checkLiveGames = useLiveGameCheck();
     const remedy = remedyFor(difference, game);
     const live = game.state === "live";
 
@@ -31,6 +35,13 @@ export default function SettleButtons({ difference, onSettled }) {
         notify(remedy.done);
         onSettled([difference.key]);
     }
+
+    const askToReopen = () =>
+        checkLiveGames({
+            goOnLabel: "Reopen anyway",
+            onGoOn: () => attempt(reopen()),
+            onResume: (gameId) => navigation.replace("Live", { gameId }),
+        });
 
     return (
         <>
@@ -43,7 +54,7 @@ export default function SettleButtons({ difference, onSettled }) {
                 kind="go"
                 label={live ? remedy.label : "Reopen"}
                 maxScale={MAX_SCALE}
-                onPress={live ? applyRemedy : () => attempt(reopen())}
+                onPress={live ? applyRemedy : askToReopen}
             />
             <View style={styles.others}>
                 {live && difference.kind === "marks" && (

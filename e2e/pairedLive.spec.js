@@ -47,6 +47,24 @@ test("rosters of different sizes line up side by side", async ({ page }) => {
     expect(theirs).toEqual({ ...ours, x: expect.any(Number) });
 });
 
+test("a long team name never pushes the two counts out of the banner", async ({ page }) => {
+    await openAfterPairedPlay(page, ["missed", null, "ourShort", "swapped"], {
+        host: { team: { name: "Northwest Suburban Thunderhawks Varsity" } },
+    });
+    const banner = page.getByTestId("mismatch-banner");
+    await banner.click();
+    await button(page, "Keep my count").click();
+    await button(page, "Keep it").click();
+    await expect(page.getByRole("heading", { name: "Play #2 (their #3)" })).toBeVisible();
+    await button(page, "Back").click();
+    for (const device of [DEVICES.phone, DEVICES.smallPhone]) {
+        await emulateDevice(page, device);
+        await expect(banner).toContainText(/differ.* #2.*you 10, they 11/i);
+        await expect(banner).not.toContainText("Northwest");
+        await expectSoundLayout(page, device);
+    }
+});
+
 test("one chip sets both teams, and Undo names both", async ({ page }) => {
     await openApp(page, async (app) => {
         await gameUnderWay(app, { game: { paired: true } });

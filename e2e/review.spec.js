@@ -4,6 +4,7 @@ import { inventPlayers } from "@/testing/testApp";
 
 import { openAfterPairedPlay } from "./support/comparison";
 import { controlNetwork, newPhone, pairPhones } from "./support/pairing";
+import { endGame } from "./support/record";
 import {
     button,
     DEVICES,
@@ -39,6 +40,9 @@ async function differOnPlayTwo(page, options) {
     }
     await snap(host, 1);
     await expect(guest.getByText("Waiting for #1")).toBeVisible();
+    await guest.getByTestId("last-play").click();
+    await expect(guest.getByText("Still checking")).toBeVisible();
+    await button(guest, "Done").click();
     await snap(guest, 1);
     for (const phone of [host, guest]) {
         await expect(phone.getByText("In step through #1")).toBeVisible();
@@ -62,6 +66,7 @@ test.describe("with two phones", () => {
             "Counts differ on play #2. Eagles: you 11, they 10 (#21). Review",
         );
         await expect(banner(host)).toContainText("Counts differ on play #2");
+        await expect(banner(host)).toContainText("Eagles: you 10, they 11 (#21)");
         await expectAccessible(host);
 
         // The banner never blocks.
@@ -80,6 +85,10 @@ test.describe("with two phones", () => {
             await expect(banner(phone)).toHaveCount(0);
             await expect(phone.getByText(/In step through #3|Tapped twice/)).toBeVisible();
         }
+
+        await endGame(host);
+        await guest.getByTestId("last-play").click();
+        await expect(guest.getByText("They have ended their game.")).toBeVisible();
         await guest.context().close();
     });
 
@@ -98,8 +107,7 @@ test.describe("with two phones", () => {
         await banner(guest).click();
         await expect(guest.getByText("Disconnected. Their count is as it last")).toBeVisible();
 
-        await button(host, "End Game").click();
-        await confirmWith(host, "End game");
+        await endGame(host);
         await expect(host.getByText("The counts differed on play #2.")).toBeVisible();
         await expect(host.getByText(/This phone kept its count at/)).toBeVisible();
         await guest.context().close();
@@ -152,11 +160,7 @@ test.describe("settling in Review", () => {
 
     test("an ended game is reopened first, and a locked one is only read", async ({ page }) => {
         await openAfterPairedPlay(page, ["ourShort", "swapped"]);
-        const endGame = async () => {
-            await button(page, "End Game").click();
-            await confirmWith(page, "End game");
-        };
-        await endGame();
+        await endGame(page);
         await button(page, "Review").click();
         await expect(button(page, "Correct my play")).toHaveCount(0);
         await button(page, "Reopen").click();
@@ -164,7 +168,7 @@ test.describe("settling in Review", () => {
         await confirmWith(page, "Correct it");
         await button(page, "Back").click();
 
-        await endGame();
+        await endGame(page);
         await button(page, "Lock").click();
         await page.getByRole("dialog").getByRole("button", { name: /^Lock/ }).click();
         await sheetClosed(page);

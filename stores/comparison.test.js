@@ -107,7 +107,7 @@ describe("what both phones show", () => {
         await host.game().end();
         await clock.advance(A_MOMENT);
         expect(comparison(host).verdict).toMatchObject({
-            line: "The counts were checked only through #1. 1 play had not been matched yet.",
+            line: "The counts were checked only through #1. Not matched yet: 1 play.",
             notes: ["Not matched yet. Play #2: The other phone counted it, this phone did not."],
         });
     });
@@ -179,6 +179,17 @@ describe("what both phones show", () => {
         await guest.game().reopen();
         await clock.advance(A_MOMENT);
         expect(comparison(host)).toMatchObject({ progress: "In step through #1", theirEnd: null });
+    });
+
+    test("a narrow banner gives up the end of a reason, not what happened", async () => {
+        await begin();
+        await runSlips(phones, [null]);
+        await host.game().recall({ number: 1, reason: "Offside on the defense, replay the down" });
+        await clock.advance(THE_WAIT);
+        expect(onBoth(({ banner }) => banner.wordings.detail.at(-1))).toEqual([
+            "You recalled: Offside on the defense, replay the down",
+            "They recalled: Offside on the defense, replay the down",
+        ]);
     });
 
     test("recalled on both: nothing", async () => {

@@ -19,7 +19,7 @@ export default function HotspotSteps() {
             <Heading>No Wi-Fi at the field?</Heading>
             {STEPS.map((step, index) => (
                 <View key={step} style={styles.step}>
-                    <Label kind="strong" tone="primary">
+                    <Label kind="strong" tone="primary" style={styles.number}>
                         {`${index + 1}.`}
                     </Label>
                     <Label style={layout.fill}>{step}</Label>
@@ -31,4 +31,5 @@ export default function HotspotSteps() {
 
 const styles = StyleSheet.create({
     step: { flexDirection: "row", alignItems: "baseline", gap: GAP },
+    number: { minWidth: 16 },
 });

@@ -2,14 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import Button from "@/components/base/Button";
-import Heading from "@/components/base/Heading";
-import Label from "@/components/base/Label";
 import Note from "@/components/base/Note";
 import OpenGame from "@/components/base/OpenGame";
 import Screen from "@/components/base/Screen";
 import UnsavedTap from "@/components/live/UnsavedTap";
 import NothingToSettle from "@/components/review/NothingToSettle";
 import OtherDifferences from "@/components/review/OtherDifferences";
+import RecordNotes from "@/components/review/RecordNotes";
 import SettleButtons from "@/components/review/SettleButtons";
 import SideBySide from "@/components/review/SideBySide";
 import TwoTotals from "@/components/review/TwoTotals";
@@ -23,7 +22,6 @@ function Review() {
     const game = useGame((state) => state.game);
     const disconnected = usePairing((state) => state.link === "disconnected");
     const differences = useComparison((state) => state.differences);
-    const notes = useComparison((state) => state.verdict?.notes);
     const theirEnd = useComparison((state) => state.theirEnd);
     const [chosenKey, setChosenKey] = useState(null);
 
@@ -57,7 +55,7 @@ function Review() {
                 </>
             }
         >
-            {shown ? <SideBySide difference={shown} /> : <NothingToSettle />}
+            {shown ? <SideBySide difference={shown} /> : <NothingToSettle locked={locked} />}
             {locked && <Note icon="lock-outline">This game is locked and can’t be changed.</Note>}
             {theirEnd && !locked ? <Note icon="flag-checkered">{theirEnd}</Note> : null}
             {disconnected && !locked && (
@@ -69,13 +67,10 @@ function Review() {
                 onChoose={setChosenKey}
                 onSettled={onSettled}
             />
+            {/* With no difference on show, only the notes explain why two totals differ. */}
+            {!shown && <RecordNotes />}
             <TwoTotals />
-            {notes?.length > 0 && <Heading>In the record</Heading>}
-            {notes?.map((note, index) => (
-                <Label key={index} kind="small" tone="onSurfaceVariant">
-                    {note}
-                </Label>
-            ))}
+            {shown && <RecordNotes />}
         </Screen>
     );
 }

@@ -14,7 +14,7 @@ import { useComparison } from "@/stores/hooks";
 
 const ROOMY_FROM = 300;
 // The mean width of a letter, for each point of its size.
-const LETTER = 0.5;
+const LETTER = { strong: 0.49, body: 0.47 };
 
 // In the browser, a screen that is covered is laid out with no width.
 const onWidth =
@@ -24,7 +24,7 @@ const onWidth =
 
 /** One line of the banner: the fullest of its `wordings` that fits `room`. */
 function Line({ wordings, room, size, kind }) {
-    const fits = (words) => words.length * size * LETTER <= room;
+    const fits = (words) => words.length * size * LETTER[kind] <= room;
     return (
         <Label kind={kind} size={size} tone="onErrorContainer" numberOfLines={1} maxScale={1}>
             {wordings.find(fits) ?? wordings.at(-1)}
@@ -54,7 +54,7 @@ export default function MismatchBanner({ gameId, style }) {
             onLayout={onWidth(setWidth)}
             style={[styles.banner, !roomy && styles.tight, style]}
         >
-            <Icon name="alert-octagon" size={roomy ? 22 : 16} tone="onErrorContainer" />
+            <Icon name="alert-octagon" size={roomy ? 20 : 16} tone="onErrorContainer" />
             <View onLayout={onWidth(setRoom)} style={layout.fill}>
                 <Line
                     kind="strong"
@@ -62,7 +62,12 @@ export default function MismatchBanner({ gameId, style }) {
                     room={room}
                     wordings={banner.wordings.title}
                 />
-                <Line size={roomy ? 14 : 13} room={room} wordings={banner.wordings.detail} />
+                <Line
+                    kind="body"
+                    size={roomy ? 14 : 13}
+                    room={room}
+                    wordings={banner.wordings.detail}
+                />
             </View>
             {(roomy || banner.more > 0) && (
                 <View style={[styles.review, !roomy && styles.count]}>
@@ -88,9 +93,9 @@ const useStyles = schemeStyles((colors) =>
             flex: 1,
             flexDirection: "row",
             alignItems: "center",
-            gap: 8,
+            gap: 6,
             maxHeight: TARGET,
-            paddingLeft: 10,
+            paddingLeft: 8,
             paddingRight: 3,
             borderRadius: RADIUS,
             borderWidth: 1,
@@ -102,7 +107,7 @@ const useStyles = schemeStyles((colors) =>
             alignItems: "center",
             justifyContent: "center",
             height: TARGET - 8,
-            paddingHorizontal: 10,
+            paddingHorizontal: 8,
             borderRadius: RADIUS - 3,
             backgroundColor: colors.onErrorContainer,
         },

@@ -11,7 +11,7 @@ function shorterForTeam(difference, game) {
     const named = (words) => names.map((name) => `${name}: ${words}`);
     const least = headCountDiffers(team)
         ? [capitalised(counts + jerseys), capitalised(counts)]
-        : [capitalised(counts), ...named("other players"), "Other players"];
+        : [capitalised(counts), ...named("jerseys differ"), "Jerseys differ"];
     return [...named(counts + jerseys), ...named(counts), ...least];
 }
 
@@ -35,6 +35,7 @@ export function bannerOf(differences, game) {
     const title = `Counts differ on ${name}`;
     const detail = detailOf(first, game);
     const numbers = name.replace("play ", "");
+    const oneNumber = first.ours ? `#${first.ours.number}` : numbers;
     return {
         title,
         detail,
@@ -44,7 +45,7 @@ export function bannerOf(differences, game) {
                 title,
                 `Counts differ: ${numbers}`,
                 `Differs: ${numbers}`,
-                capitalised(numbers),
+                `Differs: ${oneNumber}`,
             ],
             detail: [detail, ...shorterDetails(first, game)],
         },

@@ -87,7 +87,7 @@ export function verdictOf(comparison, { game, kept, isCurrent }) {
         ({ kind, countedBy }) => isCurrent || kind !== "lone" || countedBy === "theirs",
     );
     const line = lineOf(comparison, { game, differing, isCurrent, hasGaps: gaps.length > 0 });
-    const stillOpen = ` ${counted(unsettled.length, "play")} had not been matched yet.`;
+    const stillOpen = ` Not matched yet: ${counted(unsettled.length, "play")}.`;
     return {
         line: unsettled.length > 0 ? line + stillOpen : line,
         ...(unsettled.length > 0 && { unsettled: true }),

@@ -119,7 +119,12 @@ export async function openLink({ shelf, currentGame, onChange, ...device }) {
         isFinal: ledger.isFinal,
         wake,
         stop,
-        gameChanged: () => afterPaint.set(AFTER_PAINT_MS, ledger.refresh),
+
+        /** A start or an end is told at once, and a tap once it has been painted. */
+        gameChanged() {
+            if (currentGame().state !== ledger.told.state) ledger.refresh();
+            else afterPaint.set(AFTER_PAINT_MS, ledger.refresh);
+        },
 
         resumeIfRecent() {
             const { state, createdAt } = currentGame();

@@ -4,6 +4,7 @@ import { ActivityIndicator } from "react-native-paper";
 import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
+import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { useAttempt } from "@/components/dialogs/hooks";
 import { usePairing } from "@/stores/hooks";
 
@@ -11,10 +12,11 @@ import { usePairing } from "@/stores/hooks";
 export default function Waiting({ words }) {
     const cancel = usePairing((state) => state.cancel);
     const attempt = useAttempt();
+    useAnnouncement(words);
     return (
         <View style={[layout.row, styles.row]}>
             <ActivityIndicator aria-label="Waiting" size={22} />
-            <Label kind="strong" maxScale={1.5} aria-live="polite" style={layout.fill}>
+            <Label kind="strong" maxScale={1.5} style={layout.fill}>
                 {words}
             </Label>
             <Button

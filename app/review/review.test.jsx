@@ -1,8 +1,7 @@
-import { render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import Root from "@/app/Root";
-import { pressButton, sheetClosed } from "@/testing/launchApp";
+import { pressButton, sheetClosed, startApp } from "@/testing/launchApp";
 import { wipePhone } from "@/testing/nativeSqlite";
 import { saveGameWithSlips } from "@/testing/slips";
 
@@ -11,7 +10,7 @@ jest.mock("@/device/localNetwork", () => require("@/testing/network").emptyNetwo
 
 async function openReview(slips) {
     await saveGameWithSlips(wipePhone(), slips);
-    render(<Root />);
+    startApp();
     const banner = await screen.findByTestId("mismatch-banner");
     await userEvent.setup().press(banner);
     await screen.findByTestId("difference");

@@ -13,6 +13,20 @@ test("a pasted roster is reviewed and saved", async () => {
     await screen.findByRole("button", { name: "7 李明" });
 });
 
+test("name columns with no headings can be swapped, except in a row fixed by hand", async () => {
+    await launchAtSource("Paste");
+    await fillIn("Roster text", "12,Jones Jr.,Sam\n7,Park,Lee");
+    await pressButton("Review");
+    await pressButton("Edit 7 Park Lee");
+    await fillIn("First name", "Leo");
+    await fillIn("Last name (optional)", "Park");
+    await pressButton("Done");
+    await pressButton("Swap first and last names");
+    await pressButton("Save 2 players");
+    await screen.findByRole("button", { name: "12 Sam Jones Jr." });
+    await screen.findByRole("button", { name: "7 Leo Park" });
+});
+
 test("players are typed one after another, and the last needs no Next", async () => {
     await launchAtSource("Type");
     await fillIn("Jersey number", "12");

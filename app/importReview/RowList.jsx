@@ -9,7 +9,7 @@ import { screenContent } from "@/components/base/Screen";
 import { useDialogs } from "@/components/dialogs/hooks";
 import { playerValues } from "@/components/roster/PlayerFields";
 import PlayerSheet from "@/components/roster/PlayerSheet";
-import { includedRows, isGuess, isOnTeam } from "@/rules/roster/review";
+import { includedRows, isGuess, isOnTeam, swapNames } from "@/rules/roster/review";
 import { counted } from "@/rules/wording";
 
 import ReviewRow from "./ReviewRow";
@@ -24,6 +24,7 @@ export default function RowList({ rows, players, flags, onChange }) {
     const others = rows.filter((row) => !row.wasIncluded && !isGuess(row));
     const [unfolded, setUnfolded] = useState(others.length <= FEW_LINES || found.length === 0);
     const saved = includedRows(rows).filter((row) => isOnTeam(row, players));
+    const swappable = rows.filter((row) => row.swapped && row.jersey);
     const unticked = guesses.filter((row) => !row.include);
 
     const sections = [
@@ -65,7 +66,8 @@ export default function RowList({ rows, players, flags, onChange }) {
             saveLabel: "Done",
             player: row,
             note: row.source && `Read from: ${row.source}`,
-            onSave: (player) => onChange([row], { ...playerValues(player), include: true }),
+            onSave: (player) =>
+                onChange([row], { ...playerValues(player), include: true, swapped: undefined }),
         });
     }
 
@@ -77,9 +79,21 @@ export default function RowList({ rows, players, flags, onChange }) {
             stickySectionHeadersEnabled={false}
             contentContainerStyle={[screenContent, layout.stack]}
             ListHeaderComponent={
-                found.length === 0 ? (
-                    <Note>No line was clearly a player. Tick or fix the rows that are.</Note>
-                ) : null
+                <View style={layout.stack}>
+                    {found.length === 0 && (
+                        <Note>No line was clearly a player. Tick or fix the rows that are.</Note>
+                    )}
+                    {swappable.length > 0 && (
+                        <>
+                            <Note>The name columns have no headings. Are last names first?</Note>
+                            <Button
+                                icon="swap-horizontal"
+                                label="Swap first and last names"
+                                onPress={() => onChange(swappable, swapNames)}
+                            />
+                        </>
+                    )}
+                </View>
             }
             renderSectionHeader={({ section: { title, action } }) => (
                 <View style={layout.stack}>

@@ -38,9 +38,11 @@ export default function RowsReview({ teamId, rows: given, typed, players: onTeam
     const flags = flagRows(rows, players);
     const obstacle = obstacleToSaving(rows, players, flags);
 
+    /** `values` may be a function of the row. */
     function change(changed, values) {
+        const valuesOf = typeof values === "function" ? values : () => values;
         const ids = new Set(changed.map(({ id }) => id));
-        setRows((all) => all.map((row) => (ids.has(row.id) ? { ...row, ...values } : row)));
+        setRows((all) => all.map((row) => (ids.has(row.id) ? { ...row, ...valuesOf(row) } : row)));
         setEdited(true);
         setFailure(null);
     }

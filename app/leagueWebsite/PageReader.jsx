@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
 
@@ -10,6 +10,7 @@ import Panel from "@/components/base/Panel";
 import Screen, { screenContent } from "@/components/base/Screen";
 import ReadButton from "@/components/imports/ReadButton";
 import useRosterReading from "@/components/imports/useRosterReading";
+import { onBackButton } from "@/device/backButton";
 import { WebPage } from "@/device/webPage";
 import { mayLoad } from "@/rules/roster/webPages";
 
@@ -35,6 +36,13 @@ export default function PageReader({ title, teamId }) {
     const [place, setPlace] = useState({});
     const [failure, setFailure] = useState(null);
 
+    const isFocused = useIsFocused();
+    useEffect(
+        () =>
+            isFocused && place.canGoBack ? onBackButton(() => page.current.goBack()) : undefined,
+        [isFocused, place.canGoBack],
+    );
+
     function open(uri) {
         setVisit({ uri, count: visit.count + 1 });
         setPlace({ loading: true });
@@ -45,7 +53,7 @@ export default function PageReader({ title, teamId }) {
     function moved({ url, loading, canGoBack }) {
         setPlace({ url, loading, canGoBack });
         if (url !== place.url) clearProblem();
-        // Android reports a page's start after its HTTP error.
+        // Android reports a page's start after its error.
         setFailure((failed) => (failed?.url === url ? failed : null));
     }
 
@@ -109,7 +117,6 @@ export default function PageReader({ title, teamId }) {
                             onNavigationStateChange={moved}
                             onMessage={onMessage}
                             onError={fail}
-                            onHttpError={fail}
                             onRenderProcessGone={fail}
                             onContentProcessDidTerminate={fail}
                             renderError={() => <View />}

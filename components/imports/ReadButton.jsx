@@ -5,15 +5,19 @@ import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
 import Note from "@/components/base/Note";
+import { useAnnouncement } from "@/components/base/useAnnouncement";
+
+const READING = "Reading the roster…";
 
 /** A source's main button. It gives way to progress while `reading`, and shows the last `problem`. */
 export default function ReadButton({ reading, problem, ...rest }) {
+    useAnnouncement(reading && READING);
     if (reading) {
         return (
             <View style={[layout.row, layout.centred, styles.progress]}>
                 <ActivityIndicator aria-label="Reading" />
                 <Label kind="strong" aria-live="polite" style={layout.shrink}>
-                    Reading the roster…
+                    {READING}
                 </Label>
             </View>
         );

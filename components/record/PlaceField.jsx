@@ -5,6 +5,7 @@ import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import IconButton from "@/components/base/IconButton";
 import Label from "@/components/base/Label";
+import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { playNumbered } from "@/rules/game/plays";
 import { placeName } from "@/rules/report/plays";
 import { useGame } from "@/stores/hooks";
@@ -14,6 +15,8 @@ export default function PlaceField({ control, onCopyMarks }) {
     const game = useGame((state) => state.latest);
     const { value: addedAfter, onChange } = useController({ control, name: "addedAfter" }).field;
     const neighbour = playNumbered(game, Math.max(addedAfter, 1));
+    const placeWords = `It came ${placeName(addedAfter)}`;
+    useAnnouncement(placeWords);
 
     function stepTo(place) {
         const disabled = place < 0 || place > game.plays.length;
@@ -29,7 +32,7 @@ export default function PlaceField({ control, onCopyMarks }) {
                     {...stepTo(addedAfter - 1)}
                 />
                 <Label kind="strong" aria-live="polite" style={[layout.fill, layout.centredText]}>
-                    {`It came ${placeName(addedAfter)}`}
+                    {placeWords}
                 </Label>
                 <IconButton icon="plus-circle-outline" label="Later" {...stepTo(addedAfter + 1)} />
             </View>

@@ -111,19 +111,15 @@ test("starting or reopening a game while another is live asks first", async ({ p
     await openApp(page, async (app) => kickOff(app, (await addTeam(app)).teamId));
     await button(page, "Back").click();
     await buttonStarting(page, "Hawks").click();
-    async function startAgainstBears() {
-        await button(page, "New Game").click();
-        await field(page, "Opponent").fill("Bears");
-        await button(page, "Start").click();
-    }
-
-    await startAgainstBears();
+    await button(page, "New Game").click();
+    await field(page, "Opponent").fill("Bears");
+    await button(page, "Start").click();
     await buttonStarting(question, "Resume Hawks vs Eagles").click();
     await expect(matchup("Eagles")).toBeVisible();
     await button(page, "Back").click();
-    await expect(page.getByRole("img", { name: "Games: 1" })).toBeVisible();
+    await expect(field(page, "Opponent")).toHaveValue("Bears");
 
-    await startAgainstBears();
+    await button(page, "Start").click();
     await button(question, "Start anyway").click();
     await expect(matchup("Bears")).toBeVisible();
 

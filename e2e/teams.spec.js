@@ -169,6 +169,22 @@ test("the oldest of 300 games is reached by scrolling, without drawing them all"
     await expect.poll(() => buttonStarting(page, "vs Rival").count()).toBeLessThan(100);
 });
 
+test("the last of 20 teams and the last of 200 players are reached by scrolling", async ({
+    page,
+}) => {
+    await openApp(page, async (app) => {
+        for (let team = 1; team < 20; team += 1) await addTeam(app, { name: `Team ${team}` });
+        await addTeam(app, { players: inventPlayers(200) });
+    });
+    await buttonStarting(page, "Team 1,").hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000);
+        await buttonStarting(page, "Hawks").click({ timeout: 500 });
+    }).toPass({ intervals: [100] });
+    await buttonStarting(page, "274 Zane").click();
+    await expect(page.getByRole("dialog", { name: "Edit #274 Zane" })).toBeVisible();
+});
+
 test("daylight is one tap away, and is remembered", async ({ page }) => {
     await openApp(page, (app) => addTeam(app));
     await button(page, "Daylight").click();

@@ -23,6 +23,17 @@ beforeEach(async () => {
 
 afterEach(() => app.close());
 
+test("reading a team again replaces only what has changed", async () => {
+    await teams.open(teamId);
+    const before = app.teams.getState();
+    await teams.editPlayer(teamId, players[0].id, { jersey: "1", firstName: "Ada" });
+    await teams.open(teamId);
+    const after = app.teams.getState();
+    expect(after.teams).toBe(before.teams);
+    expect(after.games[teamId]).toBe(before.games[teamId]);
+    expect(jerseys()).toEqual(["1", "2", "3"]);
+});
+
 test("a team's text is kept as text, and outlives a restart", async () => {
     const name = `Hawks'); DROP TABLE teams; --`;
     await teams.saveTeam(teamId, { name, minPlays: " 12", playersPerSide: "8", season: " " });

@@ -31,25 +31,26 @@ export default function useGameForm(team) {
             checkLiveGames({
                 goOnLabel: "Start anyway",
                 onGoOn: () => start(game),
-                onResume: (gameId) => leaveFor("Live", gameId),
+                // This form waits beneath, for a user who only goes to end the other game.
+                onResume: (gameId) => navigation.navigate("Live", { gameId }),
             }),
     });
     const allowLeaving = useLeaveGuard(form.isDirty);
 
-    function leaveFor(screen, gameId) {
-        allowLeaving();
-        navigation.replace(screen, { gameId });
+    function offerUpgrade(game, { message: reason }) {
+        openSheet(UpgradeSheet, { blocked: { game, reason, onStart: () => start(game) } });
     }
 
-    function start(game) {
-        return create(team.id, game).then(
-            (gameId) => leaveFor(game.paired ? "Pairing" : "Live", gameId),
-            (error) => {
-                if (!(error instanceof UpgradeNeeded)) return form.showFailure(error);
-                const blocked = { game, reason: error.message, onStart: () => start(game) };
-                return openSheet(UpgradeSheet, { blocked });
-            },
-        );
+    async function start(game) {
+        const screen = game.paired ? "Pairing" : "Live";
+        try {
+            const gameId = await create(team.id, game);
+            allowLeaving();
+            navigation.replace(screen, { gameId });
+        } catch (error) {
+            if (error instanceof UpgradeNeeded) offerUpgrade(game, error);
+            else form.showFailure(error);
+        }
     }
 
     return form;

@@ -24,6 +24,7 @@ export default [
         ],
         notes: [
             "Two players cannot share a number. Both rows are flagged until you fix or untick one.",
+            "If a list without headings has last names first, tap **Swap first and last names**.",
             "For a scan, lay the sheet flat in good light and fill the frame. The text is read on this device.",
             "Only a league website needs the internet. If its roster is not picked up, take a screenshot of it and import that.",
         ],

@@ -9,7 +9,7 @@ import PlayRow from "./PlayRow";
 import RecordList from "./RecordList";
 import Verdict from "./Verdict";
 
-function SectionHeading({ title, team }) {
+function PartHeading({ title, team }) {
     return (
         <View style={[layout.stack, styles.heading]}>
             <Heading>{title}</Heading>
@@ -22,7 +22,7 @@ const section = (key, heading, Row, rows) =>
     rows.length === 0
         ? []
         : [
-              { key, Row: SectionHeading, props: heading },
+              { key, Row: PartHeading, props: heading },
               ...rows.map((props, index) => ({ key: `${key} ${index}`, Row, props })),
           ];
 

@@ -10,6 +10,9 @@ const SHIPS_AS_SOURCE =
     "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|color";
 const SHIPS_COMPILED = "/node_modules/.*/lib/commonjs/.*\\.js$";
 
+// Looking up a global is slow in Jest's sandbox, and the simulation does it constantly.
+const BUSY_GLOBALS = "Math Object Array Number Map Set JSON Promise Infinity".split(" ");
+
 const babelAsMetro = (details) => [
     "babel-jest",
     { caller: { name: "metro", bundler: "metro", supportsReactCompiler: true, ...details } },
@@ -38,10 +41,7 @@ module.exports = {
             displayName: "node",
             testMatch: ["<rootDir>/**/*.test.js"],
             testPathIgnorePatterns: ["/node_modules/", "<rootDir>/device/"],
-            // Looking up a global is slow in Jest's sandbox, and the simulation does it constantly.
-            sandboxInjectedGlobals: "Math Object Array Number Map Set JSON Promise Infinity".split(
-                " ",
-            ),
+            sandboxInjectedGlobals: BUSY_GLOBALS,
         },
         onPhone("ios"),
         onPhone("android"),

@@ -5,8 +5,6 @@ import Refusal from "./Refusal";
 
 export const MAX_PLAYERS = 200;
 
-export { INVISIBLE };
-
 const visible = (text) => text.replace(INVISIBLE, "").trim();
 
 const asDigits = (text) => visible(text).normalize("NFKC");

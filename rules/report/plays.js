@@ -3,8 +3,6 @@ import { isCounted, wasAdded } from "../game/tally";
 import { jerseysOf } from "../players";
 import { calendarDay, dateName, quarterName, timeOfDay } from "../wording";
 
-export { sidesOf };
-
 /** A time of day, with its date when that is not the game's, as for a correction made later. */
 export function momentName(game, at) {
     const day = calendarDay(at);

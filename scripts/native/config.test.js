@@ -107,6 +107,10 @@ test("Android's cloud backup is off", () => {
     expect(application.$["android:allowBackup"]).toBe("false");
 });
 
+test("a right-to-left phone does not mirror the English screens", () => {
+    expect(application.$["android:supportsRtl"]).toBe("false");
+});
+
 test("a plain http league site loads, and on iOS only in the web view", () => {
     expect(application.$["android:usesCleartextTraffic"]).toBe("true");
     expect(infoPlist.NSAppTransportSecurity).toMatchObject({

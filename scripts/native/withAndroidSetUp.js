@@ -7,6 +7,8 @@ function editManifest(config) {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
     // Many league sites are plain http, and Android has no switch for web views alone.
     application.$["android:usesCleartextTraffic"] = "true";
+    // The app is in English, and a phone set to Arabic or Hebrew would mirror its screens.
+    application.$["android:supportsRtl"] = "false";
     config.modResults.manifest["uses-feature"] = OPTIONAL_HARDWARE.map((name) => ({
         $: { "android:name": name, "android:required": "false" },
     }));

@@ -53,10 +53,10 @@ test("Pairing mismatch", async () => {
 
 test("names survive a link that delivers a few bytes at a time", async () => {
     radio.chunkBytes = 3;
-    await host.game().addLateArrival({ jersey: "99", firstName: "Zoë 🦅", lastName: "Łuk" });
+    await host.game().addLateArrival({ jersey: "99", firstName: "Zoë🦅", lastName: "Łuk" });
     const last = () => guest.game().game.rosters.theirs.players.at(-1);
     await until(() => last().jersey === "99");
-    expect(last()).toMatchObject({ firstName: "Zoë 🦅", lastName: "Ł." });
+    expect(last()).toMatchObject({ firstName: "Zoë🦅", lastName: "Ł." });
 });
 
 test("the phones catch up after dead sockets, a dead server and a restart of each", async () => {

@@ -56,9 +56,11 @@ export default function DialogProvider({ children }) {
 
     useEffect(() => {
         if (!closing) return undefined;
-        const timer = setTimeout(() => setSheet(null), CLOSING_MS);
+        // Another sheet may have been opened, but not yet drawn, when the time is up.
+        const remove = () => setSheet((latest) => (latest?.key === closingKey ? null : latest));
+        const timer = setTimeout(remove, CLOSING_MS);
         return () => clearTimeout(timer);
-    }, [closing]);
+    }, [closing, closingKey]);
 
     const covered = sheet !== null;
     const sheetInFront = covered && !closing;

@@ -39,6 +39,16 @@ test("a notice covers nothing, and stays on the screen that it is about", async 
     expect(await notice(page).count()).toBe(0);
 });
 
+test("a notice does not follow the user into a sheet", async ({ page }) => {
+    await openSource(page, "Paste");
+    await reviewText(page, "12 Sam");
+    await button(page, "Save 1 player").click();
+    await expect(notice(page)).toHaveText("1 player added.");
+    await button(page, "12 Sam").click();
+    await expect(page.getByRole("dialog")).toBeVisible();
+    expect(await notice(page).count()).toBe(0);
+});
+
 test("a notice covers nothing on the live screen, and moves no tile", async ({ page }) => {
     await openApp(page, async (app) => {
         const { players } = await gameUnderWay(app);

@@ -43,10 +43,12 @@ export default function SuggestionList({ ref }) {
             onEndReached={loadMore}
             contentContainerStyle={screenContent}
             ListFooterComponent={Ending}
+            ListFooterComponentStyle={styles.ending}
         />
     );
 }
 
 const styles = StyleSheet.create({
+    ending: { flexGrow: 1 },
     spinner: { padding: MARGIN },
 });

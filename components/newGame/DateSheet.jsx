@@ -62,6 +62,7 @@ export default function DateSheet({ day, onPick, onClose }) {
 const styles = StyleSheet.create({
     frame: {
         height: SIX_WEEKS * ZOOM,
+        marginTop: -MARGIN,
         marginHorizontal: -MARGIN,
         alignItems: "center",
         justifyContent: "center",

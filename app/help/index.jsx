@@ -13,19 +13,16 @@ export default function Help({ navigation }) {
         <Screen isTab title="Help">
             <ListRow
                 icon="play-circle-outline"
-
                 title="Replay tour"
                 onPress={() => navigation.navigate("Tour")}
             />
             <ListRow
                 icon="lightbulb-on-outline"
-
                 title="Suggestions"
                 onPress={() => navigation.navigate("Suggestions")}
             />
             <ListRow
                 icon="star-outline"
-
                 title="Upgrade or restore purchases"
                 onPress={() => openSheet(UpgradeSheet)}
             />

@@ -92,7 +92,6 @@ export default function PageReader({ title, teamId }) {
                     {trouble ? (
                         <Button
                             label="Use a screenshot"
-
                             onPress={() => navigation.navigate("Screenshot", { teamId })}
                         />
                     ) : null}

@@ -1,10 +1,21 @@
 import { isCounted } from "@/rules/game/tally";
 import { isAvailable } from "@/rules/players";
+import { SUFFIX } from "@/rules/roster/vocabulary";
 
-/** A surname typed into the first-name field is cut to its initial too. */
+// "Jones, Sam" has its surname first, and "S.Jones" is two words.
+const wordsOf = (name) =>
+    name
+        .split(",")
+        .reverse()
+        .join(" ")
+        .replace(/\.(?=\p{L}{2})/gu, ". ")
+        .split(" ")
+        .filter((word) => word && !SUFFIX.test(word));
+
+/** One word and one initial, since a surname may have been typed into the first-name field. */
 function shortName({ firstName, lastName }) {
-    const [first, ...others] = lastName ? [firstName, lastName] : firstName.split(" ");
-    const [initial] = others.at(-1) ?? "";
+    const [first = firstName, ...others] = wordsOf(firstName);
+    const [initial] = wordsOf(lastName ?? "")[0] ?? others.at(-1) ?? "";
     return { firstName: first, lastName: initial ? `${initial}.` : null };
 }
 

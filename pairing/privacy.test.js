@@ -1,5 +1,7 @@
 import { twoPhones } from "@/testing/pairedApps";
 
+import { rosterMessage } from "./outgoing";
+
 const PLAYERS = [
     { jersey: "7", firstName: "Zoë", lastName: "Łukasiewicz" },
     { jersey: "8", firstName: "Sam Okonkwo" },
@@ -48,4 +50,19 @@ test("the wire holds no roster before the code is accepted, and never a surname 
         { firstName: "Kit", lastName: "F." },
     ]);
     await phones.close();
+});
+
+test.each([
+    ["Okonkwo, Sam", null, "Sam"],
+    ["Okonkwo,Sam", null, "Sam"],
+    ["S.Okonkwo", null, "S."],
+    ["Sam Okonkwo", "Jr.", "Sam"],
+    ["Sam Okonkwo, Jr.", null, "Sam"],
+    ["Sam Okonkwo", "Okonkwo", "Sam"],
+    ["T.J.", "Okonkwo", "T.J."],
+])("%j with the last name %j is sent without its surname", (firstName, lastName, sent) => {
+    const { payload } = rosterMessage({
+        rosters: { ours: { players: [{ firstName, lastName }] } },
+    });
+    expect(payload.players).toMatchObject([{ firstName: sent, lastName: "O." }]);
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { GAP } from "@/assets/styles/measures";
@@ -6,7 +5,7 @@ import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
 import { useAttempt, useDialogs, useNotify } from "@/components/dialogs/hooks";
 import CorrectPlaySheet from "@/components/record/CorrectPlaySheet";
-import useLiveGameCheck from "@/components/teams/useLiveGameCheck";
+import useReopen from "@/components/record/useReopen";
 import { remedyFor } from "@/rules/comparison/settling";
 import { useComparison, useGame } from "@/stores/hooks";
 
@@ -16,15 +15,13 @@ const MAX_SCALE = 1.3;
 
 /** The ways to settle one difference. Each changes only this phone, and asks first. */
 export default function SettleButtons({ difference, onSettled }) {
-    const navigation = useNavigation();
     const game = useGame((state) => state.game);
-    const reopen = useGame((state) => state.reopen);
     const settle = useComparison((state) => state.settle);
     const { confirm, openSheet } = useDialogs();
     const attempt = useAttempt();
     const notify = useNotify();
     const keepCount = useKeepCount(onSettled);
-    const checkLiveGames = useLiveGameCheck();
+    const askToReopen = useReopen();
     const remedy = remedyFor(difference, game);
     const live = game.state === "live";
 
@@ -35,13 +32,6 @@ export default function SettleButtons({ difference, onSettled }) {
         notify(remedy.done);
         onSettled([difference.key]);
     }
-
-    const askToReopen = () =>
-        checkLiveGames({
-            goOnLabel: "Reopen anyway",
-            onGoOn: () => attempt(reopen()),
-            onResume: (gameId) => navigation.replace("Live", { gameId }),
-        });
 
     return (
         <>

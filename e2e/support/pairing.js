@@ -12,12 +12,9 @@ export async function newPhone(page) {
 }
 
 /** Opens a phone that has one team, and goes through New Game to the Pairing screen. */
-export async function openPairing(page, { team, opponent = "Eagles", prepare } = {}) {
+export async function openPairing(page, { team, opponent = "Eagles" } = {}) {
     const name = team?.name ?? "Hawks";
-    await openApp(page, async (app) => {
-        const added = await addTeam(app, { ...team, name });
-        await prepare?.(app, added);
-    });
+    await openApp(page, (app) => addTeam(app, { ...team, name }));
     await page.getByRole("button", { name }).first().click();
     await button(page, "New Game").click();
     await field(page, "Opponent").fill(opponent);
@@ -47,7 +44,7 @@ export async function joinGame(guest, { address, code }) {
 
 /**
  * Pairs `page` (the Hawks, who host) with a new phone (the Eagles) through the real screens, and
- * leaves both on Live. `options.host` and `options.guest` are `{ team, prepare(app, addedTeam) }`.
+ * leaves both on Live. `options.host` and `options.guest` are `{ team }`.
  */
 export async function pairPhones(page, options = {}) {
     const guest = options.guestPage ?? (await newPhone(page));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS } from "@/assets/styles/measures";
 import CornerCheck from "@/components/base/CornerCheck";
 import Label from "@/components/base/Label";
-import { schemeStyles } from "@/components/base/theme";
+import { schemeStyles, useLook } from "@/components/base/theme";
 
 const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 
@@ -11,10 +11,18 @@ const clamp = (value, min, max) => Math.max(min, Math.min(max, value));
 export const markSize = (width, height) =>
     Math.round(clamp(Math.min(width, height) * 0.25, 15, 28));
 
+// In font sizes. The widest letters take about one, and a small one other than m or w under 0.6.
+const widthAtMost = (name) => name.length - 0.4 * (name.match(/[a-ln-vx-z]/g)?.length ?? 0);
+
+const NAME_MARGINS = 10;
+
 function Lettering({ player: { jersey, firstName }, lit, width, height }) {
     const styles = useStyles();
     // The number gives way to the corner marks on a small tile.
     const numberSize = clamp(Math.min(height * 0.47, width * 0.48), 20, 76);
+    const nameSize = clamp(Math.min(width, height) * 0.18, 11, 19);
+    const maxScale = height < 60 ? 1 : 1.2;
+    const nameWidth = widthAtMost(firstName) * nameSize * Math.min(useLook().textScale, maxScale);
     return (
         <>
             <Label
@@ -27,9 +35,10 @@ function Lettering({ player: { jersey, firstName }, lit, width, height }) {
                 {jersey}
             </Label>
             <Label
-                size={clamp(Math.min(width, height) * 0.18, 11, 19)}
-                maxScale={height < 60 ? 1 : 1.2}
-                numberOfLines={1}
+                size={nameSize}
+                maxScale={maxScale}
+                // Each clipped name slows every frame, so only one that may not fit is clipped.
+                numberOfLines={nameWidth > width - NAME_MARGINS ? 1 : undefined}
                 tone={lit ? "onPrimaryContainer" : "onSurface"}
                 style={styles.name}
             >
@@ -70,7 +79,7 @@ const useStyles = schemeStyles((colors) =>
             backgroundColor: colors.primaryContainer,
         },
         unseen: { opacity: 0 },
-        number: { marginTop: 3, marginBottom: -3 },
-        name: { maxWidth: "100%", paddingHorizontal: 2 },
+        number: { position: "static", marginTop: 3, marginBottom: -3 },
+        name: { position: "static", maxWidth: "100%", paddingHorizontal: 2 },
     }),
 );

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SIDES } from "@/rules/game/setup";
+import { sidesOf } from "@/rules/game/setup";
 import { useGame } from "@/stores/hooks";
 
 import FieldGrid from "./FieldGrid";
@@ -29,7 +29,7 @@ export default function FieldGrids({ sides, gap }) {
             style={styles.grids}
         >
             {box &&
-                SIDES.filter((side) => rosters[side]).map((side) => (
+                sidesOf({ rosters }).map((side) => (
                     <FieldGrid
                         key={side}
                         side={side}

@@ -21,11 +21,11 @@ export default function LiveHeader({ gameId, roomy }) {
 
     async function askToEnd() {
         const { game, short, end } = stores.game.getState();
-        const { verdict } = stores.comparison.getState();
+        const { theirEnd, verdict } = stores.comparison.getState();
         const warning = stillShortWarning(game, short);
         const agreed = await confirm({
             title: "End the game?",
-            message: [verdict?.line, warning ?? "Everyone has the minimum."]
+            message: [theirEnd, verdict?.line, warning ?? "Everyone has the minimum."]
                 .filter(Boolean)
                 .join("\n\n"),
             confirmLabel: "End game",

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import { RADIUS } from "@/assets/styles/measures";
@@ -8,10 +8,13 @@ import { schemeStyles } from "@/components/base/theme";
 
 import useNeedsEntry from "./useNeedsEntry";
 
+const NARROW_PHONE = 360;
+
 /** One of the three neediest players, in the closed drawer. */
 export default function NeedsChip({ side, player, disabled }) {
     const styles = useStyles();
     const { onField, needs, tappable } = useNeedsEntry(side, player);
+    const isNarrow = useWindowDimensions().width < NARROW_PHONE;
     const tone = onField ? "onPrimaryContainer" : "onSurface";
     return (
         <Tappable
@@ -27,8 +30,14 @@ export default function NeedsChip({ side, player, disabled }) {
                     {player.firstName}
                 </Label>
             </View>
-            <Label kind="title" size={15} maxScale={1} tone={tone} numberOfLines={1}>
-                {onField ? `on · ${needs} left` : `needs ${needs}`}
+            <Label
+                kind="title"
+                size={isNarrow ? 13 : 15}
+                maxScale={1}
+                tone={tone}
+                numberOfLines={1}
+            >
+                {`${onField ? "on · " : ""}needs ${needs}`}
             </Label>
         </Tappable>
     );
@@ -40,7 +49,7 @@ const useStyles = schemeStyles((colors) =>
             flex: 1,
             alignItems: "center",
             justifyContent: "center",
-            paddingHorizontal: 3,
+            paddingHorizontal: 2,
             borderRadius: RADIUS,
             borderWidth: 1,
             borderColor: colors.outline,

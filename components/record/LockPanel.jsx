@@ -1,28 +1,19 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import layout from "@/assets/styles/layout";
 import Button from "@/components/base/Button";
 import Note from "@/components/base/Note";
 import { useAttempt, useDialogs } from "@/components/dialogs/hooks";
-import useLiveGameCheck from "@/components/teams/useLiveGameCheck";
 import { useGame } from "@/stores/hooks";
+
+import useReopen from "./useReopen";
 
 /** Says whether the record can still change, and offers Reopen and Lock while it can. */
 export default function LockPanel({ report: { locked, teams, comparison } }) {
-    const navigation = useNavigation();
-    const reopen = useGame((state) => state.reopen);
     const lock = useGame((state) => state.lock);
     const { confirm } = useDialogs();
     const attempt = useAttempt();
-    const checkLiveGames = useLiveGameCheck();
-
-    const askToReopen = () =>
-        checkLiveGames({
-            goOnLabel: "Reopen anyway",
-            onGoOn: () => attempt(reopen()),
-            onResume: (gameId) => navigation.replace("Live", { gameId }),
-        });
+    const askToReopen = useReopen();
 
     async function askToLock() {
         const standing = [teams[0].verdict, comparison?.line].filter(Boolean).join("\n");
@@ -45,7 +36,7 @@ export default function LockPanel({ report: { locked, teams, comparison } }) {
                 <Button
                     label="Reopen"
                     icon="pencil-outline"
-                    onPress={() => attempt(askToReopen())}
+                    onPress={askToReopen}
                     style={styles.button}
                 />
                 <Button

@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
 import { boxOf } from "@/components/base/boxOf";
@@ -10,36 +10,28 @@ import { fullName } from "@/rules/players";
 import { useGame, useStores } from "@/stores/hooks";
 
 import { isOnField, needsOf } from "./playerState";
-import { catchUp, useGameAfterPaint } from "./useGameAfterPaint";
+import useGameNextFrame from "./useGameNextFrame";
 
 /** Always laid out, over the unlit face, so that a lineup only has to change opacities. */
 function LitFace({ player, side, width, height }) {
     const onField = useGame((state) => isOnField(state, side, player));
-    return <JerseyFace lit unseen={!onField} player={player} width={width} height={height} />;
-}
-
-function NeedsBadge({ player, side, size }) {
-    const styles = useStyles();
-    const needs = useGame((state) => needsOf(state, side, player));
-    if (needs === 0) return null;
     return (
-        <Label kind="strong" size={size} maxScale={1} tone="onErrorContainer" style={styles.needs}>
-            {needs}
-        </Label>
+        <JerseyFace
+            lit
+            style={onField ? light.on : light.off}
+            player={player}
+            width={width}
+            height={height}
+        />
     );
 }
 
 export default function FieldTile({ player, side, width, height }) {
+    const styles = useStyles();
     const stores = useStores();
-    const onField = useGameAfterPaint((state) => isOnField(state, side, player));
-    const needs = useGameAfterPaint((state) => needsOf(state, side, player));
+    const onField = useGameNextFrame((state) => isOnField(state, side, player));
+    const needs = useGameNextFrame((state) => needsOf(state, side, player));
     const state = `${onField ? "on field" : "off field"}, ${needs > 0 ? `needs ${needs}` : "minimum met"}`;
-
-    function toggle() {
-        stores.game.getState().toggle({ side, playerId: player.id });
-        // A screen reader is on this tile, and reads its new state straight away.
-        catchUp();
-    }
 
     return (
         <Tappable
@@ -47,15 +39,29 @@ export default function FieldTile({ player, side, width, height }) {
             role="checkbox"
             aria-checked={onField}
             aria-label={`${player.jersey} ${fullName(player)}, ${state}`}
-            onPress={toggle}
+            onPress={() => stores.game.getState().toggle({ side, playerId: player.id })}
             style={boxOf(width, height)}
         >
             <JerseyFace player={player} width={width} height={height} />
             <LitFace player={player} side={side} width={width} height={height} />
-            <NeedsBadge player={player} side={side} size={markSize(width, height) * 0.75} />
+            {needs > 0 && (
+                <Label
+                    kind="strong"
+                    size={markSize(width, height) * 0.75}
+                    maxScale={1}
+                    tone="onErrorContainer"
+                    style={styles.needs}
+                >
+                    {needs}
+                </Label>
+            )}
         </Tappable>
     );
 }
+
+// A browser repaints a face whose opacity reaches 0 or 1, and not one that stops just short.
+const SHORT_BY = Platform.OS === "web" ? 0.001 : 0;
+const light = StyleSheet.create({ on: { opacity: 1 - SHORT_BY }, off: { opacity: SHORT_BY } });
 
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({

@@ -1,13 +1,14 @@
 import { fullName } from "@/rules/players";
-import { useGame, useStores } from "@/stores/hooks";
+import { useStores } from "@/stores/hooks";
 
 import { isOnField, needsOf } from "./playerState";
+import useGameNextFrame from "./useGameNextFrame";
 
 /** What an entry of Needs Plays shares in any shape. Tapping it never takes the player off. */
 export default function useNeedsEntry(side, player) {
     const stores = useStores();
-    const onField = useGame((state) => isOnField(state, side, player));
-    const needs = useGame((state) => needsOf(state, side, player));
+    const onField = useGameNextFrame((state) => isOnField(state, side, player));
+    const needs = useGameNextFrame((state) => needsOf(state, side, player));
     const state = onField ? "on field" : "put on field";
     return {
         onField,

@@ -50,10 +50,10 @@ function Lettering({ player: { jersey, firstName }, lit, width, height }) {
 }
 
 /** A player's number as on a stadium board, filling its tile. A `lit` one has a check and an outline. */
-export default function JerseyFace({ player, lit, unseen, width, height }) {
+export default function JerseyFace({ player, lit, style, width, height }) {
     const styles = useStyles();
     return (
-        <View aria-hidden style={[styles.face, lit && styles.lit, unseen && styles.unseen]}>
+        <View aria-hidden style={[styles.face, lit && styles.lit, style]}>
             <Lettering player={player} lit={lit} width={width} height={height} />
         </View>
     );
@@ -78,7 +78,6 @@ const useStyles = schemeStyles((colors) =>
             borderColor: colors.onFieldOutline,
             backgroundColor: colors.primaryContainer,
         },
-        unseen: { opacity: 0 },
         number: { position: "static", marginTop: 3, marginBottom: -3 },
         name: { position: "static", maxWidth: "100%", paddingHorizontal: 2 },
     }),

@@ -10,7 +10,7 @@ import { fullName } from "@/rules/players";
 import { useGame, useStores } from "@/stores/hooks";
 
 import { isOnField, needsOf } from "./playerState";
-import useGameNextFrame from "./useGameNextFrame";
+import useGameAfterPaint from "./useGameAfterPaint";
 
 /** Always laid out, over the unlit face, so that a lineup only has to change opacities. */
 function LitFace({ player, side, width, height }) {
@@ -29,8 +29,8 @@ function LitFace({ player, side, width, height }) {
 export default function FieldTile({ player, side, width, height }) {
     const styles = useStyles();
     const stores = useStores();
-    const onField = useGameNextFrame((state) => isOnField(state, side, player));
-    const needs = useGameNextFrame((state) => needsOf(state, side, player));
+    const onField = useGameAfterPaint((state) => isOnField(state, side, player));
+    const needs = useGameAfterPaint((state) => needsOf(state, side, player));
     const state = `${onField ? "on field" : "off field"}, ${needs > 0 ? `needs ${needs}` : "minimum met"}`;
 
     return (

@@ -8,14 +8,16 @@ import { useLook } from "@/components/base/theme";
 import { clockSince, snappedTwice } from "@/rules/game/liveWording";
 import { lastCountedPlay } from "@/rules/game/tally";
 import { counted } from "@/rules/wording";
-import { useComparison, useGame } from "@/stores/hooks";
+import { useComparison } from "@/stores/hooks";
+
+import useGameAfterPaint from "./useGameAfterPaint";
 
 const ROOMY = { size: 14, maxScale: 1.2, numberOfLines: 1 };
 const CRAMPED = { size: 12, maxScale: 1, numberOfLines: 2 };
 const ROOMY_WIDTH = 190;
 
 function HowLongAgo({ line }) {
-    const play = useGame((state) => lastCountedPlay(state.game.plays));
+    const play = useGameAfterPaint((state) => lastCountedPlay(state.game.plays));
     const [now, setNow] = useState(() => Date.now());
     useEffect(() => {
         const timer = setInterval(() => setNow(Date.now()), 1000);
@@ -38,8 +40,8 @@ function fieldNote({ game, field }, side) {
 }
 
 function Remark({ side, line }) {
-    const twice = useGame(({ game }) => snappedTwice(game.plays) && game.plays.length);
-    const note = useGame((state) => fieldNote(state, side));
+    const twice = useGameAfterPaint(({ game }) => snappedTwice(game.plays) && game.plays.length);
+    const note = useGameAfterPaint((state) => fieldNote(state, side));
     const progress = useComparison((state) => state.progress);
     if (twice)
         return <Label kind="strong" tone="error" {...line}>{`Tapped twice? Undo #${twice}`}</Label>;

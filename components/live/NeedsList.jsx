@@ -5,7 +5,7 @@ import layout from "@/assets/styles/layout";
 
 import NeedsRow, { NEEDS_ROW_HEIGHT } from "./NeedsRow";
 import { neediestFirst } from "./playerState";
-import useGameNextFrame from "./useGameNextFrame";
+import useGameAfterPaint from "./useGameAfterPaint";
 
 const idOf = (player) => player.id;
 const placeOf = (_, index) => ({
@@ -16,7 +16,7 @@ const placeOf = (_, index) => ({
 
 /** Every short player. The order changes on a snap or a recall, never on a toggle. */
 export default function NeedsList({ side }) {
-    const players = useGameNextFrame(useShallow((state) => neediestFirst(state, side)));
+    const players = useGameAfterPaint(useShallow((state) => neediestFirst(state, side)));
     return (
         <FlatList
             testID="needs-list"

@@ -7,10 +7,12 @@ import Label from "@/components/base/Label";
 import { quarterName } from "@/rules/wording";
 import { useGame, useStores } from "@/stores/hooks";
 
+import useGameAfterPaint from "./useGameAfterPaint";
+
 /** Beside the list's title: how many are short and, in the second half, the offer to put them on. */
 export default function NeedsSummary({ side, disabled }) {
     const stores = useStores();
-    const count = useGame((state) => state.short[side].length);
+    const count = useGameAfterPaint((state) => state.short[side].length);
     const quarter = useGame((state) => state.game.quarter);
     const fullSide = useGame((state) => state.game.rosters[side].playersPerSide);
 

@@ -8,6 +8,7 @@ import { schemeStyles } from "@/components/base/theme";
 import { availableAmong, sameIds } from "@/rules/game/field";
 import { useGame } from "@/stores/hooks";
 
+import useGameAfterPaint from "./useGameAfterPaint";
 import { useApplyPackage } from "./usePackages";
 
 /** Keeps its size when it becomes the field, so that the chips beside it stay put. */
@@ -19,7 +20,7 @@ export default function PackageChip({ saved }) {
         side,
         availableAmong(rosters[side], ids),
     ]);
-    const isOn = useGame(({ field }) =>
+    const isOn = useGameAfterPaint(({ field }) =>
         sets.every(([side, ids]) => ids.length > 0 && sameIds(ids, field[side])),
     );
 

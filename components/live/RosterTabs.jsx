@@ -4,13 +4,14 @@ import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
 import { SIDES } from "@/rules/game/setup";
-import { useGame } from "@/stores/hooks";
+
+import useGameAfterPaint from "./useGameAfterPaint";
 
 const NAMES = { ours: "Our roster", theirs: "Their roster" };
 
 function RosterTab({ side, selected, onPress }) {
     const styles = useStyles();
-    const onField = useGame((state) => state.field[side].length);
+    const onField = useGameAfterPaint((state) => state.field[side].length);
     return (
         <Tappable
             role="tab"

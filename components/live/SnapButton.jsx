@@ -7,6 +7,8 @@ import { schemeStyles } from "@/components/base/theme";
 import { hasMarks, nextPlayNumber } from "@/rules/game/plays";
 import { useGame } from "@/stores/hooks";
 
+import useGameAfterPaint from "./useGameAfterPaint";
+
 const NOBODY_ON = "Mark players on field.";
 
 // Both head counts show in a paired game, so that an unmarked team is noticed.
@@ -16,7 +18,7 @@ function nextPlay({ latest, field }) {
 }
 
 function NextPlay() {
-    const words = useGame(nextPlay);
+    const words = useGameAfterPaint(nextPlay);
     return (
         <Label kind="strong" size={15} maxScale={1.3} tone="onGo">
             {words}

@@ -9,6 +9,8 @@ import { useAnnouncement } from "@/components/base/useAnnouncement";
 import { tooManyOnField } from "@/rules/game/liveWording";
 import { useGame, usePairing } from "@/stores/hooks";
 
+import useGameAfterPaint from "./useGameAfterPaint";
+
 const LINK_TROUBLE = { unpaired: "Not paired", disconnected: "Disconnected" };
 
 function Chip({ icon, words }) {
@@ -28,7 +30,7 @@ function Chip({ icon, words }) {
 export default function StatusChips({ gameId }) {
     const styles = useStyles();
     const navigation = useNavigation();
-    const tooMany = useGame(({ game, field }) => tooManyOnField(game.rosters, field));
+    const tooMany = useGameAfterPaint(({ game, field }) => tooManyOnField(game.rosters, field));
     const paired = useGame((state) => state.game.paired);
     const link = usePairing((state) => state.link);
     const linkTrouble = paired && LINK_TROUBLE[link];

@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 import Button from "@/components/base/Button";
 import { useDialogs } from "@/components/dialogs/hooks";
 import { lastCountedPlay } from "@/rules/game/tally";
-import { useGame } from "@/stores/hooks";
 
 import UndoSheet from "./UndoSheet";
+import useGameAfterPaint from "./useGameAfterPaint";
 
 export default function UndoButton({ besideSnap }) {
     const { openSheet } = useDialogs();
-    const number = useGame((state) => lastCountedPlay(state.latest.plays)?.number);
+    const number = useGameAfterPaint((state) => lastCountedPlay(state.latest.plays)?.number);
     return (
         <Button
             testID="undo"

@@ -10,15 +10,15 @@ function renderWaiting() {
     for (const render of due) render();
 }
 
-function renderNextFrame(render) {
-    // The outer callback runs before this frame is painted, and the inner one before the next.
-    if (waiting.size === 0) requestAnimationFrame(() => requestAnimationFrame(renderWaiting));
+function renderAfterPaint(render) {
+    // A frame's callback runs just before its paint, and a timer set there just after.
+    if (waiting.size === 0) requestAnimationFrame(() => setTimeout(renderWaiting));
     waiting.add(render);
 }
 
 /** As `useGame`, but it leaves a tap's first frame to the scoreboard and the tiles' lights. */
-export default function useGameNextFrame(selector) {
+export default function useGameAfterPaint(selector) {
     const { game } = useStores();
-    const subscribe = (render) => game.subscribe(() => renderNextFrame(render));
+    const subscribe = (render) => game.subscribe(() => renderAfterPaint(render));
     return useSyncExternalStore(subscribe, () => selector(game.getState()));
 }

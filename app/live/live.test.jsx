@@ -67,6 +67,7 @@ test("a toggle renders one tile, not the grid, and a screen reader has it at onc
     expect(screen.getByTestId("tile-88")).toBeChecked();
     await screen.findByLabelText("On field: 12");
     expect(tiles.mock.calls.map(([{ player }]) => player.jersey)).toEqual(["88"]);
+    expect(tiles.mock.lastCall[0]).toMatchObject({ lit: true, style: { opacity: 1 } });
     expect(grids).not.toHaveBeenCalled();
 });
 

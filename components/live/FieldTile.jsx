@@ -1,3 +1,4 @@
+import { useReducer } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
@@ -32,6 +33,13 @@ export default function FieldTile({ player, side, width, height }) {
     const onField = useGameAfterPaint((state) => isOnField(state, side, player));
     const needs = useGameAfterPaint((state) => needsOf(state, side, player));
     const state = `${onField ? "on field" : "off field"}, ${needs > 0 ? `needs ${needs}` : "minimum met"}`;
+    const [, renderNow] = useReducer((count) => count + 1, 0);
+
+    function toggle() {
+        stores.game.getState().toggle({ side, playerId: player.id });
+        // A screen reader is on this tile, and reads its new state straight away.
+        renderNow();
+    }
 
     return (
         <Tappable
@@ -39,7 +47,7 @@ export default function FieldTile({ player, side, width, height }) {
             role="checkbox"
             aria-checked={onField}
             aria-label={`${player.jersey} ${fullName(player)}, ${state}`}
-            onPress={() => stores.game.getState().toggle({ side, playerId: player.id })}
+            onPress={toggle}
             style={boxOf(width, height)}
         >
             <JerseyFace player={player} width={width} height={height} />

@@ -24,8 +24,9 @@ export async function readAndDiscard(uri) {
         createWorker("eng", OEM.LSTM_ONLY, { ...FILES, errorHandler }).then(resolve, errorHandler);
     });
     try {
-        // Left to find columns itself, Tesseract drops a narrow one of single digits.
-        await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK });
+        // Left to find columns itself, Tesseract drops a narrow one of single digits. Told that
+        // it is one block, it drops small rows under a large heading.
+        await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_COLUMN });
         const { data } = await worker.recognize(uri, { rotateAuto: true }, { blocks: true });
         return { blocks: (data.blocks ?? []).flatMap((block) => block.paragraphs).map(asBlock) };
     } catch (reason) {

@@ -38,11 +38,13 @@ function usePulseOnChange(value) {
 // The value goes past the animated view, which is costly to render again.
 const ValueContext = createContext(0);
 
+const Value = () => use(ValueContext);
+
 function LitDigits({ size, tone }) {
     const styles = useStyles();
     return (
         <Label kind="segments" size={size} maxScale={1} tone={tone} style={styles[tone]}>
-            {use(ValueContext)}
+            <Value />
         </Label>
     );
 }

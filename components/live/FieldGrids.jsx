@@ -6,6 +6,7 @@ import { useGame } from "@/stores/hooks";
 
 import FieldGrid from "./FieldGrid";
 import { fitTiles, placedPlayers } from "./fitTiles";
+import TeamColors from "./TeamColors";
 
 const BETWEEN_ROSTERS = 36;
 
@@ -30,13 +31,14 @@ export default function FieldGrids({ sides, gap }) {
         >
             {box &&
                 sidesOf({ rosters }).map((side) => (
-                    <FieldGrid
-                        key={side}
-                        side={side}
-                        hidden={!sides.includes(side)}
-                        gap={gap}
-                        {...tileSize(side)}
-                    />
+                    <TeamColors key={side} side={side}>
+                        <FieldGrid
+                            side={side}
+                            hidden={!sides.includes(side)}
+                            gap={gap}
+                            {...tileSize(side)}
+                        />
+                    </TeamColors>
                 ))}
         </View>
     );

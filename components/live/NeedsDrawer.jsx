@@ -22,6 +22,7 @@ import { useStores } from "@/stores/hooks";
 import NeediestThree from "./NeediestThree";
 import NeedsList from "./NeedsList";
 import NeedsSummary from "./NeedsSummary";
+import TeamColors from "./TeamColors";
 
 const CLOSED_HEIGHT = 60;
 const SLIDE = { duration: 180 };
@@ -76,7 +77,6 @@ export default function NeedsDrawer({ side, gap, children }) {
             scheduleOnRN(letGo, heading > (CLOSED_HEIGHT + fullHeight) / 2);
         });
     const slide = useAnimatedStyle(() => ({ height: height.get() }));
-    const Head = open ? NeedsSummary : NeediestThree;
 
     return (
         <View
@@ -89,24 +89,35 @@ export default function NeedsDrawer({ side, gap, children }) {
                 {children}
             </View>
             <Animated.View testID="needs-plays" style={[styles.drawer, slide]}>
-                <GestureDetector gesture={drag}>
-                    <View collapsable={false} style={styles.head}>
-                        <Tappable
-                            aria-label="Needs Plays"
-                            aria-expanded={open}
-                            disabled={dragging}
-                            onPress={() => setOpen(!open)}
-                            style={styles.handle}
-                        >
-                            <Label kind="section" size={15} maxScale={1}>
-                                {"Needs\nPlays"}
-                            </Label>
-                            <Icon name={open ? "chevron-down" : "chevron-up"} size={20} />
-                        </Tappable>
-                        <Head side={side} disabled={dragging} />
-                    </View>
-                </GestureDetector>
-                {(open || dragging) && <NeedsList side={side} />}
+                <TeamColors side={side}>
+                    <GestureDetector gesture={drag}>
+                        <View collapsable={false} style={styles.head}>
+                            <Tappable
+                                aria-label="Needs Plays"
+                                aria-expanded={open}
+                                disabled={dragging}
+                                onPress={() => setOpen(!open)}
+                                style={styles.handle}
+                            >
+                                <Label kind="section" size={15} maxScale={1}>
+                                    {"Needs\nPlays"}
+                                </Label>
+                                <Icon name={open ? "chevron-down" : "chevron-up"} size={20} />
+                            </Tappable>
+                            {open ? (
+                                // Others may have to come off, so their tiles come back into view.
+                                <NeedsSummary
+                                    side={side}
+                                    disabled={dragging}
+                                    onPutOn={() => setOpen(false)}
+                                />
+                            ) : (
+                                <NeediestThree side={side} disabled={dragging} />
+                            )}
+                        </View>
+                    </GestureDetector>
+                    {(open || dragging) && <NeedsList side={side} />}
+                </TeamColors>
             </Animated.View>
         </View>
     );

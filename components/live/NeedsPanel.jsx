@@ -6,6 +6,7 @@ import Panel from "@/components/base/Panel";
 
 import NeedsList from "./NeedsList";
 import NeedsSummary from "./NeedsSummary";
+import TeamColors from "./TeamColors";
 
 /** Needs Plays in the tablet's column, where the whole list has room. */
 export default function NeedsPanel({ side }) {
@@ -17,7 +18,9 @@ export default function NeedsPanel({ side }) {
                 </Heading>
                 <NeedsSummary side={side} />
             </View>
-            <NeedsList side={side} />
+            <TeamColors side={side}>
+                <NeedsList side={side} />
+            </TeamColors>
         </Panel>
     );
 }

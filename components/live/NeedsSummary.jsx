@@ -10,7 +10,7 @@ import { useGame, useStores } from "@/stores/hooks";
 import useGameAfterPaint from "./useGameAfterPaint";
 
 /** Beside the list's title: how many are short and, in the second half, the offer to put them on. */
-export default function NeedsSummary({ side, disabled }) {
+export default function NeedsSummary({ side, disabled, onPutOn }) {
     const stores = useStores();
     const count = useGameAfterPaint((state) => state.short[side].length);
     const quarter = useGame((state) => state.game.quarter);
@@ -22,6 +22,7 @@ export default function NeedsSummary({ side, disabled }) {
         setField({
             marks: { [side]: count >= fullSide ? neediest : [...field[side], ...neediest] },
         });
+        onPutOn?.();
     }
 
     if (count === 0) {

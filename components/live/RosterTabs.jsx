@@ -5,6 +5,7 @@ import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
 import { SIDES } from "@/rules/game/setup";
 
+import TeamColors from "./TeamColors";
 import useGameAfterPaint from "./useGameAfterPaint";
 
 const NAMES = { ours: "Our roster", theirs: "Their roster" };
@@ -32,12 +33,13 @@ export default function RosterTabs({ side, onChange }) {
     return (
         <View role="tablist" style={styles.tabs}>
             {SIDES.map((each) => (
-                <RosterTab
-                    key={each}
-                    side={each}
-                    selected={each === side}
-                    onPress={() => onChange(each)}
-                />
+                <TeamColors key={each} side={each}>
+                    <RosterTab
+                        side={each}
+                        selected={each === side}
+                        onPress={() => onChange(each)}
+                    />
+                </TeamColors>
             ))}
         </View>
     );

@@ -2,10 +2,9 @@ import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import Choices from "@/components/base/Choices";
-import FormField from "@/components/base/FormField";
 import Label from "@/components/base/Label";
 import Note from "@/components/base/Note";
+import ReasonField from "@/components/base/ReasonField";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import Sheet from "@/components/dialogs/Sheet";
 import SheetButton from "@/components/dialogs/SheetButton";
@@ -16,7 +15,6 @@ import { tallyPlays, wasAdded } from "@/rules/game/tally";
 import { useStores } from "@/stores/hooks";
 
 const REASONS = ["Penalty", "Tapped twice", "Kick or PAT"];
-const REASON_CHOICES = REASONS.map((label) => ({ label, value: label }));
 
 function describe({ latest, tally }, number) {
     const play = playNumbered(latest, number);
@@ -65,18 +63,7 @@ export default function UndoSheet({ number, onClose }) {
                     {warning}
                 </Note>
             ))}
-            <Choices
-                label="Common reasons"
-                options={REASON_CHOICES}
-                value={reason}
-                onChange={(chosen) => form.setValue("reason", chosen === reason ? "" : chosen)}
-            />
-            <FormField
-                control={form.control}
-                name="reason"
-                label="Reason (optional)"
-                returnKeyType="done"
-            />
+            <ReasonField form={form} common={REASONS} label="Reason (optional)" />
             {form.problem ? <Note problem>{form.problem}</Note> : null}
         </Sheet>
     );

@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 
 import Button from "@/components/base/Button";
 import Choices from "@/components/base/Choices";
-import FormField from "@/components/base/FormField";
+import ReasonField from "@/components/base/ReasonField";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import FormSheet from "@/components/dialogs/FormSheet";
 import { attendanceInput } from "@/rules/inputs";
@@ -10,6 +10,10 @@ import { numberAndName } from "@/rules/players";
 import { STATUS_NAMES } from "@/rules/wording";
 
 const STATUSES = Object.entries(STATUS_NAMES).map(([value, label]) => ({ value, label }));
+const REASONS = {
+    absent: ["Not here", "Sick", "Left early"],
+    injured: ["Hurt today", "Hurt earlier"],
+};
 
 /** Marks a player available, absent or injured. `onSave` gets `{ status, reason }`. */
 export default function AttendanceSheet({ player, onSave, onFix, onClose }) {
@@ -32,9 +36,9 @@ export default function AttendanceSheet({ player, onSave, onFix, onClose }) {
                 onChange={(chosen) => form.setValue("status", chosen)}
             />
             {status !== "available" && (
-                <FormField
-                    control={form.control}
-                    name="reason"
+                <ReasonField
+                    form={form}
+                    common={REASONS[status]}
                     label="Reason"
                     onSubmitEditing={form.submit}
                 />

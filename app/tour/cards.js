@@ -16,7 +16,7 @@ export default [
     {
         Picture: ShortPicture,
         title: "See who is still short",
-        text: "Needs Plays lists everyone below the minimum. Tap a name to send that player in.",
+        text: "Needs Plays lists everyone below the minimum. Tap a name to send that player in. In bright sun, tap Day.",
     },
     {
         Picture: RecordPicture,

@@ -20,7 +20,7 @@ export default function PackageChips({ sides, gap }) {
                     tone="onSurfaceVariant"
                     style={layout.centredText}
                 >
-                    Save a field in Package to set it in one tap.
+                    Tap Package to save a lineup.
                 </Label>
             </View>
         );

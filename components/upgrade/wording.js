@@ -7,7 +7,7 @@ export const PRODUCTS = {
     paired: {
         name: "Paired mode",
         icon: "cellphone-link",
-        gives: "Check your count against the other team's phone. It adds no games, so you also need Pro.",
+        gives: "Check your count against the other team's phone. Only Pro adds games.",
     },
 };
 

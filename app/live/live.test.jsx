@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync } from "expo-keep-awake";
 import { AccessibilityInfo, Dimensions } from "react-native";
@@ -57,6 +57,37 @@ test("a game is counted and a play undone, with haptics, speech and the screen a
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(4);
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
     expect(spoken).toHaveBeenCalledWith("Play #3 recalled. 25 still short.");
+});
+
+test("Undo takes the last snap, not a play that was added to an earlier drive", async () => {
+    await launchGame({ plays: 3 });
+    await pressButton("Play log");
+    await userEvent.press(await screen.findByTestId("play-1"));
+    await pressButton("Add a missed play after it");
+    await pressButton("Same players as #1");
+    await userEvent.press(screen.getByRole("checkbox", { name: "2 Bo Peña" }));
+    await pressButton("Add play");
+    await sheetClosed();
+    expect(await screen.findByTestId("play-4")).toHaveTextContent(/12 on field/);
+    await pressButton("Back");
+
+    expect(await screen.findByText(/^Last: #3 /)).toBeOnTheScreen();
+    for (const number of [3, 2, 4, 1]) {
+        await pressButton(`Undo #${number}`);
+        await pressButton(`Remove play #${number}`);
+        await sheetClosed();
+    }
+    await screen.findByLabelText("Plays run: 0");
+});
+
+test("an injury takes a reason in one tap", async () => {
+    await launchGame();
+    await pressButton("Players");
+    await pressButton(/^2 Bo/);
+    await userEvent.press(screen.getByRole("radio", { name: "Injured" }));
+    await userEvent.press(screen.getByRole("radio", { name: "Hurt today" }));
+    await pressButton("Save");
+    expect(await screen.findByText(/^Injured: Hurt today/)).toBeOnTheScreen();
 });
 
 test("a toggle renders one tile, not the grid, and a screen reader has it at once", async () => {

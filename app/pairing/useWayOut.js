@@ -5,6 +5,7 @@ import { explain } from "@/components/base/explain";
 import { useDialogs, useNotify } from "@/components/dialogs/hooks";
 import useLeaveGuard from "@/components/dialogs/useLeaveGuard";
 import UpgradeSheet from "@/components/upgrade/UpgradeSheet";
+import { pairedNotice } from "@/rules/game/liveWording";
 import UpgradeNeeded from "@/rules/UpgradeNeeded";
 import { useStores } from "@/stores/hooks";
 
@@ -32,8 +33,8 @@ export default function useWayOut(gameId, { inSetup, isPaired }) {
 
     // A notice outlasts a navigation only if the two are made together.
     function sayPaired() {
-        const { theirs } = game.getState().game.rosters;
-        if (theirs) notify(`Paired with ${theirs.name}.`);
+        const { rosters } = game.getState().game;
+        if (rosters.theirs) notify(pairedNotice(rosters));
     }
 
     async function kickOff() {

@@ -36,6 +36,7 @@ export default [
         ],
         notes: [
             "The play no longer counts, but stays in the record as **Recalled**. Its number is not used again.",
+            "A play that you added earlier in the game is skipped until its turn. Recall it from the **Log**.",
             "Undo again to go further back. The players on the field do not change.",
         ],
     },

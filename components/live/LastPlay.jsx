@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { useLook } from "@/components/base/theme";
-import { clockSince, snappedTwice } from "@/rules/game/liveWording";
-import { lastCountedPlay } from "@/rules/game/tally";
+import { lastPlayLine, snappedTwice } from "@/rules/game/liveWording";
+import { lastPlayed } from "@/rules/game/order";
 import { counted } from "@/rules/wording";
 import { useComparison } from "@/stores/hooks";
 
@@ -17,7 +17,7 @@ const CRAMPED = { size: 12, maxScale: 1, numberOfLines: 2 };
 const ROOMY_WIDTH = 190;
 
 function HowLongAgo({ line }) {
-    const play = useGameAfterPaint((state) => lastCountedPlay(state.game.plays));
+    const play = useGameAfterPaint((state) => lastPlayed(state.game.plays));
     const [now, setNow] = useState(() => Date.now());
     useEffect(() => {
         const timer = setInterval(() => setNow(Date.now()), 1000);
@@ -25,7 +25,7 @@ function HowLongAgo({ line }) {
     }, []);
     return (
         <Label kind="strong" {...line}>
-            {play ? `Last: #${play.number} · ${clockSince(play.at, now)} ago` : "No plays yet"}
+            {lastPlayLine(play, now)}
         </Label>
     );
 }
@@ -34,7 +34,7 @@ function fieldNote({ game, field }, side) {
     const { length } = field[side];
     const fullSide = game.rosters[side].playersPerSide;
     if (length > 0 && length < fullSide) return `${length} of ${fullSide} on field`;
-    const play = lastCountedPlay(game.plays);
+    const play = lastPlayed(game.plays);
     if (play) return `${counted(play.marks[side].length, "player")} on that play`;
     return length > 0 ? "Tap SNAP on each play" : "Tap who is on the field";
 }

@@ -2,14 +2,14 @@ import { StyleSheet } from "react-native";
 
 import Button from "@/components/base/Button";
 import { useDialogs } from "@/components/dialogs/hooks";
-import { lastCountedPlay } from "@/rules/game/tally";
+import { lastPlayed } from "@/rules/game/order";
 
 import UndoSheet from "./UndoSheet";
 import useGameAfterPaint from "./useGameAfterPaint";
 
 export default function UndoButton({ besideSnap }) {
     const { openSheet } = useDialogs();
-    const number = useGameAfterPaint((state) => lastCountedPlay(state.latest.plays)?.number);
+    const number = useGameAfterPaint((state) => lastPlayed(state.latest.plays)?.number);
     return (
         <Button
             testID="undo"

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import layout from "@/assets/styles/layout";
 import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
+import { tooManyOnField } from "@/rules/game/liveWording";
 import { describePlay } from "@/rules/report/plays";
 import { isCorrected } from "@/rules/report/trail";
 
@@ -12,6 +13,7 @@ import RecordRow from "./RecordRow";
 export default function PlayRow({ game, play, onPress, testID = `play-${play.number}` }) {
     const { number, time, quarter, jerseys, added, recall } = describePlay(game, play);
     const facts = [quarter, time, added, isCorrected(game, number) && "Corrected"];
+    const tooMany = !recall && tooManyOnField(game.rosters, play.marks);
     return (
         <RecordRow
             number={`#${number}`}
@@ -22,6 +24,11 @@ export default function PlayRow({ game, play, onPress, testID = `play-${play.num
             {recall && (
                 <Label kind="strong" tone="error">
                     {recall.reason ? `Recalled: ${recall.reason}` : "Recalled"}
+                </Label>
+            )}
+            {tooMany && (
+                <Label kind="strong" tone="error">
+                    {tooMany}
                 </Label>
             )}
             {jerseys.map((line, side) => (

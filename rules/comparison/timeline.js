@@ -1,3 +1,4 @@
+import { inOrderPlayed } from "../game/order";
 import { isCounted, wasAdded } from "../game/tally";
 import { playersApart } from "./marks";
 
@@ -18,19 +19,6 @@ export const farApart = (a, b) => a.at !== null && b.at !== null && Math.abs(a.a
 export function timeOf(play, shift) {
     const time = wasAdded(play) ? play.placedAt : play.at;
     return time === null ? null : time + shift;
-}
-
-/** An added play has the last number, but belongs after the play that it followed. */
-function inOrderPlayed(plays) {
-    const ordered = plays.filter((play) => !wasAdded(play));
-    for (const play of plays.filter(wasAdded)) {
-        const goesFirst = (other) =>
-            other && wasAdded(other) && other.placedAt <= (play.placedAt ?? Infinity);
-        let index = ordered.findIndex(({ number }) => number === play.addedAfter) + 1;
-        while (goesFirst(ordered[index])) index += 1;
-        ordered.splice(index, 0, play);
-    }
-    return ordered;
 }
 
 /**

@@ -13,6 +13,13 @@ export function clockSince(at, now) {
     return `${minutes}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
+/** An added play has no age, since its time is when it was entered. */
+export function lastPlayLine(play, now) {
+    if (!play) return "No plays yet";
+    const age = wasAdded(play) ? "added" : `${clockSince(play.at, now)} ago`;
+    return `Last: #${play.number} · ${age}`;
+}
+
 /** Whether the newest play followed the one before too closely to be a play of its own. */
 export function snappedTwice(plays) {
     const pair = plays.slice(-2);
@@ -57,4 +64,10 @@ export function stillShortWarning({ rosters }, short) {
         return `${whose(rosters, side)}${counted(names.length, "player")} still short:\n${names.join("\n")}`;
     });
     return lines.length > 0 ? lines.join("\n\n") : null;
+}
+
+/** Each team keeps its own minimum, but two that differ may be a slip. */
+export function pairedNotice({ ours, theirs }) {
+    const minimums = ` Their minimum is ${theirs.minPlays}, yours ${ours.minPlays}.`;
+    return `Paired with ${theirs.name}.${theirs.minPlays === ours.minPlays ? "" : minimums}`;
 }

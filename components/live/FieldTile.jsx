@@ -1,13 +1,15 @@
 import { useReducer } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+import { RADIUS } from "@/assets/styles/measures";
 import { boxOf } from "@/components/base/boxOf";
+import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
+import { schemeStyles } from "@/components/base/theme";
 import JerseyFace, { markSize } from "@/components/roster/JerseyFace";
 import { fullName } from "@/rules/players";
 import { useGame, useStores } from "@/stores/hooks";
 
-import NeedsBadge from "./NeedsBadge";
 import { isOnField, needsOf } from "./playerState";
 import useGameAfterPaint from "./useGameAfterPaint";
 
@@ -26,6 +28,7 @@ function LitFace({ player, side, width, height }) {
 }
 
 export default function FieldTile({ player, side, width, height }) {
+    const styles = useStyles();
     const stores = useStores();
     const onField = useGameAfterPaint((state) => isOnField(state, side, player));
     const needs = useGameAfterPaint((state) => needsOf(state, side, player));
@@ -49,7 +52,17 @@ export default function FieldTile({ player, side, width, height }) {
         >
             <JerseyFace player={player} width={width} height={height} />
             <LitFace player={player} side={side} width={width} height={height} />
-            <NeedsBadge player={player} side={side} size={markSize(width, height) * 0.75} />
+            {needs > 0 && (
+                <Label
+                    kind="strong"
+                    size={markSize(width, height) * 0.75}
+                    maxScale={1}
+                    tone="onErrorContainer"
+                    style={styles.needs}
+                >
+                    {needs}
+                </Label>
+            )}
         </Tappable>
     );
 }
@@ -57,3 +70,19 @@ export default function FieldTile({ player, side, width, height }) {
 // A browser repaints a face whose opacity reaches 0 or 1, and not one that stops just short.
 const SHORT_BY = Platform.OS === "web" ? 0.001 : 0;
 const light = StyleSheet.create({ on: { opacity: 1 - SHORT_BY }, off: { opacity: SHORT_BY } });
+
+const useStyles = schemeStyles((colors) =>
+    StyleSheet.create({
+        needs: {
+            position: "absolute",
+            top: 2,
+            right: 2,
+            minWidth: 17,
+            paddingHorizontal: 4,
+            textAlign: "center",
+            borderTopRightRadius: RADIUS - 2,
+            borderBottomLeftRadius: 8,
+            backgroundColor: colors.errorContainer,
+        },
+    }),
+);

@@ -16,7 +16,7 @@ function renderAfterPaint(render) {
     waiting.add(render);
 }
 
-/** As `useGame`, but it leaves a tap's first frame to the scoreboard and the tiles. */
+/** As `useGame`, but it leaves a tap's first frame to the scoreboard and the tiles' lights. */
 export default function useGameAfterPaint(selector) {
     const { game } = useStores();
     const subscribe = (render) => game.subscribe(() => renderAfterPaint(render));

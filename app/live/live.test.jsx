@@ -92,13 +92,15 @@ test("an injury takes a reason in one tap", async () => {
 
 test("a toggle renders one tile, not the grid, and a screen reader has it at once", async () => {
     await launchGame();
-    const tiles = jest.spyOn(require("@/components/roster/JerseyFace"), "default");
+    const faces = jest.spyOn(require("@/components/roster/JerseyFace"), "default");
+    const lights = jest.spyOn(require("@/components/live/Light"), "default");
     const grids = jest.spyOn(fitting, "fitTiles");
     fireEvent.press(screen.getByTestId("tile-88"));
     expect(screen.getByTestId("tile-88")).toBeChecked();
     await screen.findByLabelText("On field: 12");
-    expect(tiles.mock.calls.map(([{ player }]) => player.jersey)).toEqual(["88"]);
-    expect(tiles.mock.lastCall[0]).toMatchObject({ lit: true, style: { opacity: 1 } });
+    const lit = lights.mock.calls.map(([{ on, children }]) => [children.props.player.jersey, on]);
+    expect(lit).toEqual([["88", true]]);
+    expect(faces).not.toHaveBeenCalled();
     expect(grids).not.toHaveBeenCalled();
 });
 

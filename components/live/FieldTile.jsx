@@ -1,5 +1,5 @@
 import { useReducer } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { RADIUS } from "@/assets/styles/measures";
 import { boxOf } from "@/components/base/boxOf";
@@ -10,21 +10,13 @@ import JerseyFace, { markSize } from "@/components/roster/JerseyFace";
 import { fullName } from "@/rules/players";
 import { useGame, useStores } from "@/stores/hooks";
 
+import Light from "./Light";
 import { isOnField, needsOf } from "./playerState";
 import useGameAfterPaint from "./useGameAfterPaint";
 
-/** Always laid out, over the unlit face, so that a lineup only has to change opacities. */
-function LitFace({ player, side, width, height }) {
+function WhileOnField({ player, side, children }) {
     const onField = useGame((state) => isOnField(state, side, player));
-    return (
-        <JerseyFace
-            lit
-            style={onField ? light.on : light.off}
-            player={player}
-            width={width}
-            height={height}
-        />
-    );
+    return <Light on={onField}>{children}</Light>;
 }
 
 export default function FieldTile({ player, side, width, height }) {
@@ -51,7 +43,9 @@ export default function FieldTile({ player, side, width, height }) {
             style={boxOf(width, height)}
         >
             <JerseyFace player={player} width={width} height={height} />
-            <LitFace player={player} side={side} width={width} height={height} />
+            <WhileOnField player={player} side={side}>
+                <JerseyFace lit player={player} width={width} height={height} />
+            </WhileOnField>
             {needs > 0 && (
                 <Label
                     kind="strong"
@@ -66,10 +60,6 @@ export default function FieldTile({ player, side, width, height }) {
         </Tappable>
     );
 }
-
-// A browser repaints a face whose opacity reaches 0 or 1, and not one that stops just short.
-const SHORT_BY = Platform.OS === "web" ? 0.001 : 0;
-const light = StyleSheet.create({ on: { opacity: 1 - SHORT_BY }, off: { opacity: SHORT_BY } });
 
 const useStyles = schemeStyles((colors) =>
     StyleSheet.create({

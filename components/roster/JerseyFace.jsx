@@ -50,10 +50,10 @@ function Lettering({ player: { jersey, firstName }, lit, width, height }) {
 }
 
 /** A player's number as on a stadium board, filling its tile. A `lit` one has a check and an outline. */
-export default function JerseyFace({ player, lit, style, width, height }) {
+export default function JerseyFace({ player, lit, width, height }) {
     const styles = useStyles();
     return (
-        <View aria-hidden style={[styles.face, lit && styles.lit, style]}>
+        <View aria-hidden style={[styles.face, lit && styles.lit]}>
             <Lettering player={player} lit={lit} width={width} height={height} />
         </View>
     );

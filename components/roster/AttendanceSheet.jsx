@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 
 import Button from "@/components/base/Button";
 import Choices from "@/components/base/Choices";
+import Heading from "@/components/base/Heading";
 import ReasonField from "@/components/base/ReasonField";
 import useCheckedForm from "@/components/base/useCheckedForm";
 import FormSheet from "@/components/dialogs/FormSheet";
@@ -36,12 +37,15 @@ export default function AttendanceSheet({ player, onSave, onFix, onClose }) {
                 onChange={(chosen) => form.setValue("status", chosen)}
             />
             {status !== "available" && (
-                <ReasonField
-                    form={form}
-                    common={REASONS[status]}
-                    label="Reason"
-                    onSubmitEditing={form.submit}
-                />
+                <>
+                    <Heading>Why?</Heading>
+                    <ReasonField
+                        form={form}
+                        common={REASONS[status]}
+                        label="Reason"
+                        onSubmitEditing={form.submit}
+                    />
+                </>
             )}
             {onFix && (
                 <Button

@@ -1,4 +1,4 @@
-import { lastCountedPlay } from "./tally";
+import { lastPlayed } from "./order";
 
 /**
  * Appends to the game's trail of changes after kickoff.
@@ -18,7 +18,7 @@ import { lastCountedPlay } from "./tally";
 export function noteChange(game, details) {
     const { kind, at, playNumber = null, playerId = null } = details;
     const { reason = null, before = null, after = null } = details;
-    const afterPlay = lastCountedPlay(game.plays)?.number ?? 0;
+    const afterPlay = lastPlayed(game.plays)?.number ?? 0;
     const change = { kind, at, afterPlay, playNumber, playerId, reason, before, after };
     return { ...game, changes: [...game.changes, change] };
 }

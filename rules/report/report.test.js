@@ -100,6 +100,20 @@ describe("the trail", () => {
         ]);
     });
 
+    test("places an injury after the last play run, not after one added to an earlier drive", async () => {
+        await taps.addMissed({ addedAfter: 1, marks: { ours: [bo.id] } });
+        await taps.setStatus({ playerId: bo.id, status: "injured", reason: "Ankle" });
+        expect(trail()[1][0]).toBe("#2 Bo Peña: Injured after play #3, 4 of 8 plays");
+    });
+
+    test("credits an injured player with each missed play that came before the injury", async () => {
+        await taps.setStatus({ playerId: bo.id, status: "injured", reason: "Ankle" });
+        for (const addedAfter of [1, 4, 3]) {
+            await taps.addMissed({ addedAfter, marks: { ours: [bo.id] } });
+        }
+        expect(trail()[0][0]).toBe("#2 Bo Peña: Injured after play #3, 5 of 8 plays");
+    });
+
     test("keeps what stood before each change to a play", async () => {
         await taps.correct({ number: 1, marks: { ours: [avery.id, caleb.id] }, reason: "Film" });
         await taps.recall({ number: 2, reason: "Penalty" });

@@ -1,7 +1,8 @@
 import { sameIds } from "../game/field";
+import { inOrderPlayed } from "../game/order";
 import { playNumbered } from "../game/plays";
 import { sidesOf } from "../game/setup";
-import { playsOf, tallyPlays, wasAdded } from "../game/tally";
+import { playsOf, tallyPlays } from "../game/tally";
 import { jerseysOf, numberAndName } from "../players";
 import { counted, STATUS_NAMES } from "../wording";
 import { jerseyLines, momentName, placeName } from "./plays";
@@ -29,9 +30,8 @@ function correctionOf(game, side, { before, after }) {
 
 // Read from the record as it stands, so that the figure agrees with the play numbers beside it.
 function playsBy(game, { playerId, afterPlay }) {
-    const earlier = game.plays.filter(
-        (play) => play.number <= afterPlay || (wasAdded(play) && play.addedAfter < afterPlay),
-    );
+    const plays = inOrderPlayed(game.plays);
+    const earlier = plays.slice(0, plays.findLastIndex(({ number }) => number <= afterPlay) + 1);
     return playsOf(tallyPlays(earlier).counts.ours, playerId);
 }
 

@@ -14,7 +14,8 @@ export const listTeams = (database) =>
 export async function loadSquad(database, teamId) {
     const playerRows = await database.all(
         `SELECT id, jersey, first_name AS firstName, last_name AS lastName,
-            EXISTS (SELECT 1 FROM attendance WHERE player_id = players.id) AS hasRecords
+            EXISTS (SELECT 1 FROM attendance JOIN games ON games.id = game_id
+                WHERE player_id = players.id AND state != 'setup') AS hasRecords
         FROM players WHERE team_id = ? AND NOT archived`,
         [teamId],
     );

@@ -97,6 +97,8 @@ export function createTeamsStore({ database, now, newId }) {
             /** Deletes a player, or archives one who has game records. */
             removePlayer: (teamId, playerId) =>
                 changeSquad(teamId, ({ players, lineups }) => [
+                    // A pairing that was abandoned before kickoff still lists the player.
+                    deleteUnstartedGames(),
                     players.find(({ id }) => id === playerId)?.hasRecords
                         ? stored.archivePlayer(playerId)
                         : stored.deletePlayer(playerId),

@@ -83,6 +83,12 @@ test("a player without records is deleted, from the lineups too", async () => {
     expect(squad().lineups[0].playerIds).toEqual([players[0].id, players[2].id]);
 });
 
+test("a game that never started is no record, so its players can still be deleted", async () => {
+    await planPairedGame();
+    await teams.removePlayer(teamId, players[1].id);
+    expect(await count("players")).toBe(2);
+});
+
 test("removals made at once both leave the lineups", async () => {
     await saveLineup("Punt", players);
     await Promise.all(players.slice(1).map(({ id }) => teams.removePlayer(teamId, id)));

@@ -7,7 +7,7 @@ import { tokensOf } from "./tokens";
 const MOST_STACKED_HEADINGS = 20;
 const STAFF_HEADING = /^(?:coaches|(?:coaching |team )?staff):?$/i;
 const YOUNGER_CLASS = /\b(?:so\.|fr\.|soph\b|sophomore|freshman)/i;
-const OLDER_CLASS = /\b(?:jr|sr|junior|senior)\b\.?(?! ?(?:jr|sr)\b)/i;
+const OLDER_CLASS = /\b(?:jr|sr|junior|senior)\b(?!\.? ?(?:jr|sr)\b)\.?/i;
 
 /** On a roster that gives school years, "Jr." is one, unless the line has another. */
 function withoutClass(text) {

@@ -1,6 +1,7 @@
 import { cellsOf, delimiterOf } from "./lines";
 
-const WHOSE = "(?:(?:player|athlete|participant|child|student|member|kid)s? ?)";
+const CHILD = "player|athlete|participant|child|student|kid";
+const WHOSE = `(?:(?:${CHILD}|member)s? ?)`;
 const NUMBER = "(?:#|number|num|nbr|no|nr)";
 
 // The first role that fits a heading is its role. A "count" is a column of other small numbers.
@@ -19,6 +20,8 @@ const ROLES = Object.entries({
 const NAME_ROLES = ["name", "first", "last"];
 const NUMERIC_ROLES = ["jersey", "number", "count"];
 const LONGEST_HEADER = 2000;
+const SAYS_WHOSE = new RegExp(`^(?:${CHILD}).*(?:name|first|last)`);
+const SAYS_NUMBER = new RegExp(`${NUMBER}$`);
 
 const plain = (heading) =>
     heading
@@ -30,6 +33,30 @@ const plain = (heading) =>
 export function roleOf(heading) {
     const text = plain(heading);
     return ROLES.find(({ pattern }) => pattern.test(text))?.role;
+}
+
+/** Beside "Player Name", a bare "Name" is the parent's. Beside "Jersey No.", "Jersey" is a size. */
+function rolesOfCells(cells) {
+    const columns = cells.map((cell) => ({ role: roleOf(cell), heading: plain(cell) }));
+    const roles = columns.map(({ role }) => role);
+    if (firstRepeat(roles)) return roles;
+
+    const has = (wanted, words) =>
+        columns.some(({ role, heading }) => role === wanted && words.test(heading));
+    const namesChild =
+        has("name", SAYS_WHOSE) || (has("first", SAYS_WHOSE) && has("last", SAYS_WHOSE));
+    const others = columns.filter(
+        ({ role, heading }) => NAME_ROLES.includes(role) && !SAYS_WHOSE.test(heading),
+    );
+    // A lone "Last Name" is the rest of the player's.
+    const namesParent = namesChild && others.some(({ role }) => role !== "last");
+    const hasJerseyNumber = has("jersey", SAYS_NUMBER);
+
+    return columns.map((column) => {
+        if (namesParent && others.includes(column)) return "other";
+        const isSize = column.role === "jersey" && !SAYS_NUMBER.test(column.heading);
+        return hasJerseyNumber && isSize ? "other" : column.role;
+    });
 }
 
 /** Headings that only spaces part, longest first. Every word must belong to one. */
@@ -85,7 +112,7 @@ export function headerOf(allRoles, delimiter) {
 export function readHeader(text) {
     if (text.length > LONGEST_HEADER || /(?:^|[\t|;,#])[ "]?\d/.test(text)) return undefined;
     const delimiter = delimiterOf(text) ?? (text.includes(",") ? "," : undefined);
-    const byCell = delimiter && headerOf(cellsOf(text, delimiter).map(roleOf), delimiter);
+    const byCell = delimiter && headerOf(rolesOfCells(cellsOf(text, delimiter)), delimiter);
     if (byCell) return byCell;
     if (/\d/.test(text) || roleOf(text)) return undefined;
     return headerOf(text.trim().split(/ {2,}/).map(roleOf)) ?? headerOf(rolesOfWords(text));

@@ -1,4 +1,5 @@
 import { includedPlayers } from "@/testing/rosters";
+import { inventPlayers } from "@/testing/testApp";
 
 import { parseRoster } from "./parseRoster";
 
@@ -22,6 +23,8 @@ test.each([
     ["Offense: 12 Sam Jones, 7 Lee Park"],
     ["Starters: #12 Sam Jones and #7 Lee Park"],
     ["QB 12 Sam Jones\nRB: Lee Park 7"],
+    ["12 Sam Jones Left Tackle\n7 Lee Park Outside Linebacker"],
+    ["12 Sam Jones Middle Linebacker\n7 Lee Park Split End"],
     ['12 Sam "Sammy" Jones\n7 Lee (Flash) Park (C)'],
     ["12 Jones, Sam\n7 Park, Lee"],
     ["Jones, Sam 12\nPark, Lee #7"],
@@ -44,6 +47,14 @@ test.each([
     ["12.0\tSam Jones\n7.0\tLee Park"],
     ["Sam\tJones\t12\tQB\nLee\tPark\t7\tC"],
     ["Hawks\tSam Jones\t12\nHawks\tLee Park\t7"],
+    ["Name,Child's Name,Jersey\nDana Jones,Sam Jones,12\nJoe Park,Lee Park,7"],
+    ["First,Last,Player First,Player Last,#\nDana,Wu,Sam,Jones,12\nJoe,Park,Lee,Park,7"],
+    ["Player Name,Last Name,#\nSam,Jones,12\nLee,Park,7"],
+    ["Player First Name,Last Name,#\nSam,Jones,12\nLee,Park,7"],
+    ["Player,First,Last,#\nP-0412,Sam,Jones,12\nP-0413,Lee,Park,7"],
+    ["#,Name,Last Name\n12,Sam Jones,Jones\n7,Lee Park,Park"],
+    ["#,Player,First Name\n12,Sam Jones,Sam\n7,Lee Park,Lee"],
+    ["Name,Jersey,Jersey Number\nSam Jones,10,12\nLee Park,14,7"],
     ['sep=;\nName;No.\n"Jones, Sam";12\n"Park, Lee";7'],
     ["Name,Number\nJones, Sam,12\nPark, Lee,7"],
     ["Last,First,Age,Uniform #\nJones,Sam,10,12\nPark,Lee,11,7"],
@@ -63,6 +74,7 @@ test.each([
     ["NAME          AGE   NO.   WT\nSam Jones     10    12    82\nLee Park      11    7     90"],
     ["No. Player Name Pos. Ht. Wt. Yr.\n12 Sam Jones QB 5-10 150 Jr.\n7 Lee Park DE 6-1 185 So."],
     ["#\tName\t#\tName\n12\tSam Jones\t7\tLee Park"],
+    ["#\tPlayer Name\t#\tName\n12\tSam Jones\t7\tLee Park"],
     // Web pages and team apps
     ["12\nSam Jones\n7\nLee Park"],
     ["12\n7\nSam Jones\nLee Park"],
@@ -89,6 +101,34 @@ test.each([
     ["12 Sam Jones    7 Lee Park\n44 Bo Diaz    Coach Dana Reyes"],
 ])("%j", (text) => {
     expect(includedPlayers(text)).toEqual(THREE);
+});
+
+test.each([
+    ["12\tJuan\tGarcia Lopez\n7\tJuan\tPerez Diaz\n9\tLee\tPark", "12 Juan Garcia Lopez"],
+    ["12 Jones, Mary Kate\n7 Jones, John Paul\n9 Park, Lee", "12 Mary Kate Jones"],
+])("a name that two players share is not taken for the team's: %j", (text, player) => {
+    expect(includedPlayers(text)[0]).toBe(player);
+});
+
+test.each([
+    ["one team, with the name in two columns", () => "Hawks", ","],
+    ["two teams", (row) => (row < 4 ? "Hawks" : "Eagles"), " "],
+])("a first column of team names is dropped: %s", (_, teamOf, withinName) => {
+    const players = inventPlayers(8);
+    const lines = players.map(
+        ({ jersey, firstName, lastName }, row) =>
+            `${teamOf(row)},${firstName}${withinName}${lastName},${jersey}`,
+    );
+    expect(parseRoster(lines.join("\n"))).toMatchObject(
+        players.map((player) => ({ ...player, include: true })),
+    );
+});
+
+test("a suffix is kept beside a school year", () => {
+    expect(includedPlayers("12 Sam Jones Jr. Sr.\n7 Lee Park So.")).toEqual([
+        "12 Sam Jones Jr.",
+        "7 Lee Park",
+    ]);
 });
 
 test.each([

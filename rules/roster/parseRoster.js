@@ -1,4 +1,3 @@
-import { commonest } from "./commonest";
 import { readEntries } from "./entries";
 import { chooseJerseys } from "./jerseys";
 import { readLines } from "./lines";
@@ -6,23 +5,8 @@ import { couldBeName, isOneName, namePair, otherNames, readName } from "./names"
 import { DOUBTS, rowOf } from "./rows";
 import { splitSideBySide } from "./sideBySide";
 import { joinStacked } from "./stacked";
+import { withoutTeamColumn } from "./teamColumn";
 import { isNumber, isText } from "./tokens";
-
-/** Drops a first column that says the same on every line, such as the team's name. */
-function withoutConstantColumn(entries) {
-    const opening = ({ tokens }) => {
-        const [one, other] = tokens?.some(isNumber) ? namePair(tokens) : [];
-        return other && !isOneName(other) ? one.words.join(" ") : undefined;
-    };
-    const openings = entries.map(opening);
-    const usual = commonest(openings.filter(Boolean));
-    if (!usual || openings.filter((text) => text === usual).length < 2) return entries;
-    return entries.map((entry, at) => {
-        if (openings[at] !== usual) return entry;
-        const first = entry.tokens.find(isText);
-        return { ...entry, tokens: entry.tokens.filter((token) => token !== first) };
-    });
-}
 
 function isAdult(tokens) {
     const nameAt = tokens.findIndex(isText);
@@ -91,9 +75,7 @@ function rowsOf(entry, choice, style) {
  * `include` and its `source` line. One that may be a player but is not included says why in `doubt`.
  */
 export function parseRoster(text) {
-    const entries = withoutConstantColumn(
-        splitSideBySide(joinStacked(readEntries(readLines(text)))),
-    );
+    const entries = withoutTeamColumn(splitSideBySide(joinStacked(readEntries(readLines(text)))));
     const jerseys = chooseJerseys(entries.filter(hasName));
     const style = styleOf(entries, [...jerseys.keys()]);
     return entries.flatMap((entry) => rowsOf(entry, jerseys.get(entry), style));

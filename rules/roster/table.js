@@ -8,8 +8,13 @@ import { RELATIVE, STAFF } from "./vocabulary";
 const JERSEY_CELL = /^(?:no\.? ?|[#'="* ]{0,3})(\d{1,3})(?:\.0*)?["*]{0,2}$/i;
 const COACH_CELL = /^(?:(?:head|asst\.?|assistant|team) )?(?:coach|manager)$/i;
 
+/** A sheet may repeat half of the name in a column of its own, to sort by. */
+const isPartOf = (name, part) =>
+    name !== part && ` ${name.replaceAll(",", " ")} `.includes(` ${part} `);
+
 function nameIn(cell) {
-    if (cell("first") || cell("last")) {
+    const parts = [cell("first"), cell("last")].filter(Boolean);
+    if (parts.length === 2 || parts.some((part) => !isPartOf(cell("name"), part))) {
         const given = cell("first") || cell("name");
         return nameFromColumns(given, cell("last"), cell("suffix"));
     }

@@ -8,9 +8,10 @@ const END = String.raw`(?![\p{L}\p{M}\d'’])`;
 
 const POSITIONS = either(`qb rb wr cb ol dl lb db fb hb tb wb ss fs dt nt ot og lt rt lg rg ls
     olb ilb mlb ath kr quarter_back running_back half_back full_back tail_back wing_back line_backer
-    corner_back wide_receiver receiver tight_end line_?m[ae]n [od]-line kicker punter nose_guard
+    corner_back wide_receiver receiver tight_end line_?m[ae]n [od]-line kicker punter
     (?:offensive|defensive)_(?:line(?:m[ae]n)?|back|end|tackle|guard) (?:free|strong)_safety
-    (?:team_|co_)?captain`);
+    (?:left|right|nose)_(?:end|tackle|guard) (?:inside|middle|outside)_line_backer split_end
+    flanker h-back long_snapper (?:team_|co_)?captain`);
 const MONTHS = either(`jan(?:uary)? feb(?:ruary)? mar(?:ch)? apr(?:il)? may june? july?
     aug(?:ust)? sep(?:t|tember)? oct(?:ober)? nov(?:ember)? dec(?:ember)?`);
 const MONTHS_THAT_ARE_NO_NAME = either(`january feb(?:ruary)? apr jul aug sep(?:t|tember)?

@@ -17,7 +17,15 @@ import thisDevice from "@/stores/thisDevice";
 import Halted from "./Halted";
 import Shell from "./Shell";
 
+// Android mounts a new Root in the same process when the phone's text size or language changes.
+let lastShutDown = null;
+
+function shutDown(launching) {
+    lastShutDown = launching.then(({ stores }) => stores?.close());
+}
+
 async function launch() {
+    await Promise.allSettled([lastShutDown]);
     // Counting matters more than typefaces: if they fail to load, the system's are used.
     const [opened] = await Promise.allSettled([
         openStores(thisDevice),
@@ -33,7 +41,7 @@ export default function Root() {
     useEffect(() => {
         const launching = launch();
         launching.then(setLaunched);
-        return () => void launching.then((launched) => launched.stores?.close());
+        return () => shutDown(launching);
     }, [attempt]);
 
     function tryAgain() {

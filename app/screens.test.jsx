@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import nativeStyles from "react-native/Libraries/Components/View/ReactNativeStyleAttributes";
 import { StyleSheet } from "react-native";
 
@@ -9,7 +9,8 @@ import SECTIONS from "@/assets/help/articles";
 import { rowsToReview } from "@/rules/roster/review";
 import services from "@/stores/thisBuild";
 import { gameUnderWay } from "@/testing/games";
-import { launchApp, pressButton, sheetClosed } from "@/testing/launchApp";
+import { launchApp, pressButton, sheetClosed, startApp } from "@/testing/launchApp";
+import nativeSqlite from "@/testing/nativeSqlite";
 import { meetOpponent } from "@/testing/playedGame";
 import { testServices } from "@/testing/services";
 import { inventPlayers, kickOff, runPlays } from "@/testing/testApp";
@@ -156,4 +157,17 @@ test("every sheet renders, with no style that only a browser knows", async () =>
         await act(async () => sheet.props.onAccessibilityEscape());
         await sheetClosed();
     }
+});
+
+test("mounted again in one process, the app saves and closes before it opens anew", async () => {
+    await launchApp((app) => gameUnderWay(app, { players: inventPlayers(4), plays: 2 }));
+    const closed = jest.spyOn(nativeSqlite.NativeDatabase.prototype, "closeAsync");
+    const opened = jest.spyOn(nativeSqlite.NativeDatabase.prototype, "initAsync");
+
+    fireEvent.press(screen.getByRole("button", { name: "SNAP" }));
+    screen.unmount();
+    startApp();
+
+    await screen.findByLabelText("Plays run: 3");
+    expect(closed.mock.invocationCallOrder[0]).toBeLessThan(opened.mock.invocationCallOrder[0]);
 });

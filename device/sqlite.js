@@ -1,3 +1,4 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-export const connect = () => openDatabaseAsync("play-counter.db");
+// Android otherwise shares one native connection, and kills it when an earlier user is collected.
+export const connect = () => openDatabaseAsync("play-counter.db", { useNewConnection: true });

@@ -3,12 +3,24 @@ import path from "node:path";
 import { scratchFolder } from "./scratch";
 import { openSqlite } from "./sqliteConnection";
 
+const openDatabases = new Map();
+
+/** As on a phone, those who open one file share a connection unless they ask for a new one. */
 class NativeDatabase {
-    constructor(file) {
+    users = 0;
+
+    constructor(file, { useNewConnection }) {
+        if (!useNewConnection && openDatabases.has(file)) return openDatabases.get(file);
         this.file = file;
+        openDatabases.set(file, this);
     }
     async initAsync() {
-        this.sqlite = openSqlite(this.file);
+        this.sqlite ??= openSqlite(this.file);
+        this.users += 1;
+    }
+    /** What Android does once any user's object is garbage collected. */
+    release() {
+        this.sqlite.close();
     }
     async execAsync(sql) {
         this.sqlite.exec(sql);
@@ -20,6 +32,9 @@ class NativeDatabase {
         return this.sqlite.inTransaction();
     }
     async closeAsync() {
+        this.users -= 1;
+        if (this.users > 0) return;
+        openDatabases.delete(this.file);
         this.sqlite.close();
     }
 }

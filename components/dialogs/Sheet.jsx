@@ -27,7 +27,12 @@ export default function Sheet({ title, actions, holdsTyping, onClose, children }
     useAnnouncement(title);
 
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            // The room that the sheet keeps for the home bar goes behind the keyboard.
+            keyboardVerticalOffset={-insets.bottom}
+            style={[styles.scrim, { paddingLeft: insets.left, paddingRight: insets.right }]}
+        >
             <Pressable
                 aria-hidden
                 tabIndex={-1}

@@ -1,4 +1,5 @@
 import { act, renderHook, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import DialogProvider from "./DialogProvider";
@@ -6,8 +7,10 @@ import { useDialogs, useNotify } from "./hooks";
 import NoticeProvider from "./NoticeProvider";
 import Sheet from "./Sheet";
 
+const INSETS = { top: 0, right: 48, bottom: 21, left: 30 };
+
 const wrapper = ({ children }) => (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+    <SafeAreaInsetsContext value={INSETS}>
         <NoticeProvider>
             <DialogProvider>{children}</DialogProvider>
         </NoticeProvider>
@@ -20,6 +23,8 @@ function openFirstSheet() {
     act(() => actions.openSheet(Sheet, { title: "First" }));
     return actions;
 }
+
+const scrim = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType("View");
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -40,4 +45,18 @@ test("a notice raised while a sheet is open shows in the sheet, and then leaves"
     expect(screen.getByTestId("sheet")).toContainElement(screen.getByText("That was not saved."));
     act(() => jest.advanceTimersByTime(10_000));
     expect(screen.queryByTestId("notice")).toBeNull();
+});
+
+test("on a phone held sideways, a sheet clears the notch and the system's buttons", () => {
+    openFirstSheet();
+    expect(scrim()).toHaveStyle({ paddingLeft: INSETS.left, paddingRight: INSETS.right });
+});
+
+test("a sheet keeps no room for the home bar above the keyboard", async () => {
+    openFirstSheet();
+    const layout = { x: 0, y: 0, width: 740, height: 360 };
+    const shown = Platform.OS === "ios" ? "keyboardWillShow" : "keyboardDidShow";
+    await act(() => scrim().props.onLayout({ nativeEvent: { layout }, persist() {} }));
+    await act(async () => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 160 } }));
+    expect(scrim()).toHaveStyle({ paddingBottom: 200 - INSETS.bottom });
 });

@@ -23,6 +23,7 @@ export default [
             "Save the ticked players. Nothing is saved before this.",
         ],
         notes: [
+            "A row that could not be read for certain starts unticked, with the reason. Tick it if it is a player.",
             "Two players cannot share a number. Both rows are flagged until you fix or untick one.",
             "If a list without headings has last names first, tap **Swap first and last names**.",
             "For a scan, lay the sheet flat in good light and fill the frame. The text is read on this device.",

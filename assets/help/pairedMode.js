@@ -10,7 +10,7 @@ export default [
             "For each play, mark both **Our roster** and **Their roster**, then tap **SNAP** once.",
         ],
         notes: [
-            "Each phone keeps its own count of both teams. The other phone can never change yours.",
+            "Each phone keeps its own count of both teams, with the other team in blue. The other phone can never change yours.",
             "Is the other team late? Tap **Start without pairing**, and later tap **Not paired** in the game.",
             "If you see **Disconnected**, keep counting. The phones catch up when they reconnect.",
         ],
@@ -33,7 +33,7 @@ export default [
         icon: "scale-unbalanced",
         steps: [
             "A banner names the first play that differs. You can keep counting.",
-            "At a break, tap **Review** on the banner to see **Your count** beside **Their count**.",
+            "At a break, tap the banner. **Review** shows **Your count** beside **Their count**.",
             "Agree with the other team on what happened.",
             "Whoever was wrong taps the fix offered, such as **Correct my play**, **Recall my play** or **Add the play I missed**.",
         ],

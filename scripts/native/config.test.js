@@ -78,6 +78,14 @@ test("iOS asks for the camera, photos and local network in our words, and for no
     expect(ios.entitlements).toEqual({});
 });
 
+test("iOS starts the app in a scene, without which a build from Xcode 27 crashes at launch", () => {
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+        UIWindowSceneSessionRoleApplication: [
+            { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+        ],
+    });
+});
+
 test("iOS declares the Bonjour service that pairing advertises", () => {
     expect(infoPlist.NSBonjourServices).toContain(`_${SERVICE_TYPE}._tcp`);
 });

@@ -35,7 +35,7 @@ async function launchGame(options) {
 afterEach(() => jest.restoreAllMocks());
 
 test("a game is counted and a play undone, with haptics, speech and the screen awake", async () => {
-    const spoken = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+    const spoken = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
     const { user } = await launchGame();
     await user.press(screen.getByTestId("tile-00"));
     expect(screen.getByText("12 on field")).toBeOnTheScreen();
@@ -56,7 +56,7 @@ test("a game is counted and a play undone, with haptics, speech and the screen a
 
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(4);
     expect(activateKeepAwakeAsync).toHaveBeenCalled();
-    expect(spoken).toHaveBeenCalledWith("Play #3 recalled. 25 still short.");
+    expect(spoken).toHaveBeenCalledWith("Play #3 recalled. 25 still short.", { queue: true });
 });
 
 test("Undo takes the last snap, not a play that was added to an earlier drive", async () => {
@@ -121,6 +121,7 @@ test("the drawer, the sheets and the Players screen open on a phone", async () =
     const { user } = await launchGame({ plays: 3 });
     await pressButton("Needs Plays");
     expect(screen.getByTestId("needs-list")).toBeOnTheScreen();
+    expect(screen.queryAllByRole("checkbox").length).toBe(0);
     await pressButton("Quarter: not set");
     await user.press(screen.getByRole("radio", { name: "Q3" }));
     await pressButton("Package");

@@ -24,9 +24,12 @@ async function backOnLive(playsRun) {
 }
 
 test("the banner is announced, and Review shows both records and both totals", async () => {
-    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+    const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
     await openReview([null, "ourShort"]);
-    expect(announce).toHaveBeenCalledWith("Counts differ on play #2. Hawks: you 10, they 11 (#21)");
+    expect(announce).toHaveBeenCalledWith(
+        "Counts differ on play #2. Hawks: you 10, they 11 (#21)",
+        { queue: true },
+    );
     expect(screen.getByLabelText(/^Hawks: 10\. 00, 2/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Hawks: 11\. Only here: 21/)).toBeOnTheScreen();
     expect(screen.getAllByLabelText(/: you \d/)).toHaveLength(1);

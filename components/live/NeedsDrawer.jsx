@@ -85,7 +85,12 @@ export default function NeedsDrawer({ side, gap, children }) {
             }
             style={layout.fill}
         >
-            <View style={[layout.fill, { gap, marginBottom: CLOSED_HEIGHT + gap }]}>
+            <View
+                collapsable={false}
+                aria-hidden={open}
+                inert={open}
+                style={[layout.fill, { gap, marginBottom: CLOSED_HEIGHT + gap }]}
+            >
                 {children}
             </View>
             <Animated.View testID="needs-plays" style={[styles.drawer, slide]}>

@@ -108,6 +108,7 @@ export default function PageReader({ title, teamId }) {
                             testID="league-page"
                             source={{ uri: visit.uri }}
                             incognito
+                            mediaCapturePermissionGrantType="deny"
                             originWhitelist={EVERY_ORIGIN}
                             onShouldStartLoadWithRequest={({ url }) => mayLoad(url)}
                             onOpenWindow={({ nativeEvent: { targetUrl } }) =>

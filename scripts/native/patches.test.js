@@ -1,0 +1,13 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { ROOT } from "../expo";
+
+const CHROME_CLIENT =
+    "node_modules/react-native-webview/android/src/main/java/com/reactnativecommunity/webview/RNCWebChromeClient.java";
+
+test("Android's web view has no way to hand a league site the app's camera permission", () => {
+    const source = readFileSync(path.join(ROOT, CHROME_CLIENT), "utf8");
+    expect(source).toContain("onPermissionRequest");
+    expect(source).not.toContain("RESOURCE_VIDEO_CAPTURE");
+});

@@ -54,9 +54,10 @@ const ROUTES = {
 const SHEETS = {
     AddPlaySheet: ["PlayLog", "Add missed play"],
     AttendanceSheet: ["GamePlayers", /^2 Bo/],
-    ConfirmSheet: ["Live", "End Game"],
+    ConfirmSheet: ["Summary", "Lock"],
     CorrectPlaySheet: ["PlayLog", /^#1/, "Correct players"],
     DateSheet: ["NewGame", /^Date/],
+    EndGameSheet: ["Live", "End Game"],
     MinimumSheet: ["GamePlayers", /^Minimum/],
     PackageSheet: ["Live", "Package"],
     PlayerSheet: ["GamePlayers", "Add late arrival"],

@@ -187,9 +187,9 @@ test("the last of 20 teams and the last of 200 players are reached by scrolling"
 
 test("daylight is one tap away, and is remembered", async ({ page }) => {
     await openApp(page, (app) => addTeam(app));
-    await button(page, "Daylight").click();
+    await button(page, "Daylight colors").click();
     await page.reload();
-    await expect(button(page, "Night")).toBeVisible();
+    await expect(button(page, "Night colors")).toBeVisible();
 });
 
 test("Lineup", async ({ page }) => {

@@ -1,31 +1,14 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList } from "react-native";
 
 import Button from "@/components/base/Button";
 import EmptyState from "@/components/base/EmptyState";
-import IconButton from "@/components/base/IconButton";
 import Loaded from "@/components/base/Loaded";
+import SchemeButton from "@/components/base/SchemeButton";
 import Screen, { screenContent } from "@/components/base/Screen";
-import { useAttempt } from "@/components/dialogs/hooks";
 import LiveGameRow from "@/components/teams/LiveGameRow";
 import TeamBoard from "@/components/teams/TeamBoard";
 import TeamCard from "@/components/teams/TeamCard";
-import { useSettings, useTeams } from "@/stores/hooks";
-
-function SchemeSwitch() {
-    const isNight = useSettings((state) => state.scheme === "night");
-    const switchScheme = useSettings((state) => state.switchScheme);
-    const attempt = useAttempt();
-    const other = isNight ? "Daylight" : "Night";
-    return (
-        <IconButton
-            icon={isNight ? "white-balance-sunny" : "weather-night"}
-            label={other}
-            caption={other}
-            onPress={() => attempt(switchScheme())}
-            style={styles.switch}
-        />
-    );
-}
+import { useTeams } from "@/stores/hooks";
 
 function NoTeams() {
     return (
@@ -65,7 +48,7 @@ export default function Teams({ navigation }) {
                 isTab
                 scrolls={false}
                 title="Teams"
-                actions={<SchemeSwitch />}
+                actions={<SchemeButton />}
                 footer={
                     <Button
                         kind={isEmpty ? "go" : "plain"}
@@ -88,7 +71,3 @@ export default function Teams({ navigation }) {
         </Loaded>
     );
 }
-
-const styles = StyleSheet.create({
-    switch: { minWidth: 64 },
-});

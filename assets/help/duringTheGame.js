@@ -11,7 +11,7 @@ export default [
             "The app counts the plays that you tap. Your league's rules decide whether a kick or a penalty counts.",
             "With too many players on the field you get a warning, and **SNAP** still works.",
             "Every tap is saved at once. If the phone dies, open the app again and carry on.",
-            "In bright sun, tap **Day** for light colours.",
+            "In bright sun, tap **Day** for light colors.",
         ],
     },
     {

@@ -5,35 +5,17 @@ import layout from "@/assets/styles/layout";
 import { TARGET } from "@/assets/styles/measures";
 import IconButton from "@/components/base/IconButton";
 import Label from "@/components/base/Label";
-import { useLook } from "@/components/base/theme";
-import { useAttempt, useDialogs } from "@/components/dialogs/hooks";
-import { stillShortWarning } from "@/rules/game/liveWording";
-import { useGame, useStores } from "@/stores/hooks";
+import SchemeButton from "@/components/base/SchemeButton";
+import { useDialogs } from "@/components/dialogs/hooks";
+import { useGame } from "@/stores/hooks";
+
+import EndGameSheet from "./EndGameSheet";
 
 export default function LiveHeader({ gameId, roomy }) {
     const navigation = useNavigation();
-    const stores = useStores();
-    const attempt = useAttempt();
-    const { confirm } = useDialogs();
-    const isNight = useLook().scheme === "night";
+    const { openSheet } = useDialogs();
     const team = useGame((state) => state.game.rosters.ours.name);
     const opponent = useGame((state) => state.game.opponent);
-
-    async function askToEnd() {
-        const { game, short, end } = stores.game.getState();
-        const { theirEnd, verdict } = stores.comparison.getState();
-        const warning = stillShortWarning(game, short);
-        const agreed = await confirm({
-            title: "End the game?",
-            message: [theirEnd, verdict?.line, warning ?? "Everyone has the minimum."]
-                .filter(Boolean)
-                .join("\n\n"),
-            confirmLabel: "End game",
-            cancelLabel: "Keep counting",
-            danger: warning !== null,
-        });
-        if (agreed) attempt(end());
-    }
 
     return (
         <View style={styles.header}>
@@ -57,7 +39,7 @@ export default function LiveHeader({ gameId, roomy }) {
                 <Label
                     kind="title"
                     size={roomy ? 24 : 15}
-                    style={layout.shrink}
+                    style={roomy && styles.opponent}
                     maxScale={1}
                     numberOfLines={1}
                     tone="onSurfaceVariant"
@@ -75,13 +57,13 @@ export default function LiveHeader({ gameId, roomy }) {
                 caption="Players"
                 onPress={() => navigation.navigate("GamePlayers", { gameId })}
             />
+            <SchemeButton />
             <IconButton
-                icon={isNight ? "white-balance-sunny" : "weather-night"}
-                label={isNight ? "Daylight colours" : "Night colours"}
-                caption={isNight ? "Day" : "Night"}
-                onPress={() => attempt(stores.settings.getState().switchScheme())}
+                icon="flag-checkered"
+                label="End Game"
+                caption="End"
+                onPress={() => openSheet(EndGameSheet)}
             />
-            <IconButton icon="flag-checkered" label="End Game" caption="End" onPress={askToEnd} />
         </View>
     );
 }
@@ -89,4 +71,5 @@ export default function LiveHeader({ gameId, roomy }) {
 const styles = StyleSheet.create({
     header: { flexDirection: "row", alignItems: "center", height: TARGET, marginLeft: -8 },
     oneLine: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+    opponent: { flexShrink: 0, maxWidth: "50%" },
 });

@@ -55,16 +55,8 @@ export const undoWarnings = ({ rosters }, play, tally) =>
         return `${whose(rosters, side)}${names.join(", ")} will${each} need 1 more play again.`;
     });
 
-/** Names whoever is still short, for the question before a game ends. */
-export function stillShortWarning({ rosters }, short) {
-    const lines = SIDES.filter((side) => short[side].length > 0).map((side) => {
-        const names = short[side].map(
-            ({ player, needs }) => `${playerLabel(player)} (needs ${needs})`,
-        );
-        return `${whose(rosters, side)}${counted(names.length, "player")} still short:\n${names.join("\n")}`;
-    });
-    return lines.length > 0 ? lines.join("\n\n") : null;
-}
+export const stillShortLine = ({ rosters }, side, count) =>
+    `${whose(rosters, side)}${counted(count, "player")} still short`;
 
 /** Each team keeps its own minimum, but two that differ may be a slip. */
 export function pairedNotice({ ours, theirs }) {

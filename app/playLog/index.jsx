@@ -12,6 +12,7 @@ import AddPlaySheet from "@/components/record/AddPlaySheet";
 import PlayRow from "@/components/record/PlayRow";
 import PlaySheet from "@/components/record/PlaySheet";
 import RecordList from "@/components/record/RecordList";
+import { inOrderPlayed } from "@/rules/game/order";
 import { counted } from "@/rules/wording";
 import { useGame } from "@/stores/hooks";
 
@@ -28,6 +29,8 @@ function PlayLog() {
     const { plays, state } = game;
     const live = state === "live";
     const openPlay = live ? (number) => openSheet(PlaySheet, { number }) : undefined;
+    const addMissedPlay = () =>
+        openSheet(AddPlaySheet, { addedAfter: inOrderPlayed(plays).at(-1)?.number ?? 0 });
 
     return (
         <Screen
@@ -41,7 +44,7 @@ function PlayLog() {
                         <Button
                             label="Add missed play"
                             icon="playlist-plus"
-                            onPress={() => openSheet(AddPlaySheet, { addedAfter: plays.length })}
+                            onPress={addMissedPlay}
                         />
                     </>
                 )

@@ -55,6 +55,14 @@ test("a correction keeps the play's number, and an overlong reason loses nothing
     await expectRow(2, /^#200, 2, 3.*Corrected/);
 });
 
+test("a missed play is first offered after the last snap, not after an earlier addition", async () => {
+    await choose(1, "Add a missed play after it");
+    await pressButton("Same players as #1");
+    await finishSheet("Add play");
+    await pressButton("Add missed play");
+    expect(screen.getByText("It came after play #3")).toBeOnTheScreen();
+});
+
 test("a missed play whose write fails is named, and added once by Retry", async () => {
     const sqlite = openSqlite(file);
     sqlite.exec(`CREATE TRIGGER full_disk BEFORE INSERT ON plays

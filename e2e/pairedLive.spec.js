@@ -2,11 +2,13 @@ import { expect, test } from "@playwright/test";
 
 import { gameUnderWay } from "@/testing/games";
 import { meetOpponent } from "@/testing/playedGame";
+import { inventPlayers } from "@/testing/testApp";
 
 import { openAfterPairedPlay } from "./support/comparison";
 import { expectSoundLayout } from "./support/liveLayout";
 import {
     button,
+    closeSheet,
     DEVICES,
     emulateDevice,
     expectAccessible,
@@ -63,6 +65,42 @@ test("a long team name never pushes the two counts out of the banner", async ({ 
         await expect(banner).not.toContainText("Northwest");
         await expectSoundLayout(page, device);
     }
+});
+
+test("a lineup's notice does not take the banner's place", async ({ page }) => {
+    await openAfterPairedPlay(page, [null, "ourShort"]);
+    await button(page, "Package").click();
+    await button(page, "Save this field").click();
+    await field(page, "Lineup name").fill("Ten");
+    await closeSheet(page, "Save");
+    await button(page, "Players").click();
+    await page.getByRole("button", { name: /^2 Bo/ }).click();
+    await page.getByRole("radio", { name: "Injured" }).click();
+    await page.getByRole("radio", { name: "Hurt today" }).click();
+    await closeSheet(page, "Save");
+    await button(page, "Back").click();
+
+    await page.getByTestId("tile-88").click();
+    await button(page, "Ten").click();
+    await expectBoard(page, { onField: 9 });
+    // Counted once: waiting would also pass when the notice merely timed out.
+    expect(await page.getByTestId("mismatch-banner").count()).toBe(1);
+});
+
+test("the roster out of view takes no tap, and keeps its place", async ({ page }) => {
+    await openApp(page, async (app) => {
+        await gameUnderWay(app, { players: inventPlayers(53), game: { paired: true } });
+        await meetOpponent(app, 53);
+    });
+    const lastOfOurs = page.locator("[data-testid^=tile-]").last();
+    await lastOfOurs.click();
+    await expect(page.getByTestId("snap")).toContainText("12 + 0");
+    await tab(page, "Their roster").click();
+    await expect(page.getByRole("checkbox")).toHaveCount(53);
+    await page.getByRole("checkbox").first().click();
+    await expect(page.getByTestId("snap")).toContainText("12 + 1");
+    await tab(page, "Our roster").click();
+    await expect(lastOfOurs).toBeInViewport();
 });
 
 test("one chip sets both teams, and Undo names both", async ({ page }) => {

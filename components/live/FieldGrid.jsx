@@ -8,14 +8,14 @@ import FieldTile from "./FieldTile";
 import { placedPlayers } from "./fitTiles";
 
 /** One side's tiles, in fixed places. A player who goes out leaves the place empty. */
-export default function FieldGrid({ side, hidden, gap, width, height }) {
+export default function FieldGrid({ side, gap, width, height }) {
     const roster = useGame((state) => state.game.rosters[side]);
     return (
         <ScrollView
             testID={`grid-${side}`}
             persistentScrollbar
             alwaysBounceVertical={false}
-            style={[layout.fill, hidden && styles.hidden]}
+            style={layout.fill}
             contentContainerStyle={[styles.tiles, { gap }]}
         >
             {placedPlayers(roster).map((player) =>
@@ -37,5 +37,4 @@ export default function FieldGrid({ side, hidden, gap, width, height }) {
 
 const styles = StyleSheet.create({
     tiles: { flexDirection: "row", flexWrap: "wrap" },
-    hidden: { display: "none" },
 });

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import layout from "@/assets/styles/layout";
 import { sidesOf } from "@/rules/game/setup";
 import { useGame } from "@/stores/hooks";
 
@@ -10,7 +11,20 @@ import TeamColors from "./TeamColors";
 
 const BETWEEN_ROSTERS = 36;
 
-/** The grids of `sides`. A roster out of view stays mounted, so that its tab opens at once. */
+function Pane({ hidden, children }) {
+    return (
+        <View
+            collapsable={false}
+            aria-hidden={hidden}
+            inert={hidden}
+            style={hidden ? styles.hidden : layout.fill}
+        >
+            {children}
+        </View>
+    );
+}
+
+/** The grids of `sides`. A roster out of view stays laid out, so that its tab opens at once. */
 export default function FieldGrids({ sides, gap }) {
     const rosters = useGame((state) => state.game.rosters);
     const [box, setBox] = useState(null);
@@ -26,19 +40,16 @@ export default function FieldGrids({ sides, gap }) {
     return (
         <View
             testID="grids"
-            onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setBox(layout)}
+            onLayout={({ nativeEvent: { layout: next } }) => next.width > 0 && setBox(next)}
             style={styles.grids}
         >
             {box &&
                 sidesOf({ rosters }).map((side) => (
-                    <TeamColors key={side} side={side}>
-                        <FieldGrid
-                            side={side}
-                            hidden={!sides.includes(side)}
-                            gap={gap}
-                            {...tileSize(side)}
-                        />
-                    </TeamColors>
+                    <Pane key={side} hidden={!sides.includes(side)}>
+                        <TeamColors side={side}>
+                            <FieldGrid side={side} gap={gap} {...tileSize(side)} />
+                        </TeamColors>
+                    </Pane>
                 ))}
         </View>
     );
@@ -46,4 +57,5 @@ export default function FieldGrids({ sides, gap }) {
 
 const styles = StyleSheet.create({
     grids: { flex: 1, flexDirection: "row", gap: BETWEEN_ROSTERS },
+    hidden: { position: "absolute", inset: 0, opacity: 0, pointerEvents: "none" },
 });

@@ -22,7 +22,7 @@ function MostUrgent({ gameId, side }) {
     const linked = usePairing((state) => state.link === "connected");
     const { width } = useWindowDimensions();
     if (unsaved) return <UnsavedTap style={layout.fill} />;
-    if (notice) return <Notice compact message={notice} style={layout.fill} />;
+    if (notice && !mismatch) return <Notice compact message={notice} style={layout.fill} />;
     const roomy = width >= ROOM_BESIDE_BANNER[linked ? "alone" : "withLinkChip"];
     return (
         <>

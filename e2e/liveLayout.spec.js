@@ -43,12 +43,15 @@ for (const [count, textScale] of [
     });
 }
 
-test("25 players fit a phone without scrolling", async ({ page }) => {
-    await emulateDevice(page, DEVICES.phone);
+test("25 players fit a phone without scrolling, held either way", async ({ page }) => {
     await openApp(page, gameUnderWay);
     await expect(page.getByRole("checkbox")).toHaveCount(25);
-    for (const tile of await page.getByRole("checkbox").all())
-        await expect(tile).toBeInViewport({ ratio: 1 });
+    for (const device of [DEVICES.phone, DEVICES.phoneOnItsSide]) {
+        await emulateDevice(page, device);
+        await expectSoundLayout(page, device);
+        for (const tile of await page.getByRole("checkbox").all())
+            await expect(tile).toBeInViewport({ ratio: 1 });
+    }
 });
 
 for (const name of ["smallPhone", "phone", "tabletOnItsSide"]) {
@@ -104,7 +107,7 @@ test("the live screen and its sheets have no axe violation in either scheme", as
     await page.emulateMedia({ reducedMotion: "reduce" });
     await openApp(page, (app) => gameUnderWay(app, { plays: 14 }));
     await page.getByTestId("tile-00").click();
-    for (const scheme of ["Daylight colours", "Night colours"]) {
+    for (const scheme of ["Daylight colors", "Night colors"]) {
         await button(page, scheme).click();
         for (const device of [DEVICES.tabletOnItsSide, DEVICES.phone]) {
             await emulateDevice(page, device);

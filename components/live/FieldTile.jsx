@@ -19,8 +19,23 @@ function WhileOnField({ player, side, children }) {
     return <Light on={onField}>{children}</Light>;
 }
 
-export default function FieldTile({ player, side, width, height }) {
+function NeedsBadge({ needs, size }) {
     const styles = useStyles();
+    const width = size + (needs > 9 ? 8 : 2);
+    return (
+        <Label
+            kind="strong"
+            size={size * 0.75}
+            maxScale={1}
+            tone="onErrorContainer"
+            style={[styles.needs, boxOf(width)]}
+        >
+            {needs}
+        </Label>
+    );
+}
+
+export default function FieldTile({ player, side, width, height }) {
     const stores = useStores();
     const onField = useGameAfterPaint((state) => isOnField(state, side, player));
     const needs = useGameAfterPaint((state) => needsOf(state, side, player));
@@ -46,17 +61,7 @@ export default function FieldTile({ player, side, width, height }) {
             <WhileOnField player={player} side={side}>
                 <JerseyFace lit player={player} width={width} height={height} />
             </WhileOnField>
-            {needs > 0 && (
-                <Label
-                    kind="strong"
-                    size={markSize(width, height) * 0.75}
-                    maxScale={1}
-                    tone="onErrorContainer"
-                    style={styles.needs}
-                >
-                    {needs}
-                </Label>
-            )}
+            {needs > 0 && <NeedsBadge needs={needs} size={markSize(width, height)} />}
         </Tappable>
     );
 }
@@ -67,8 +72,6 @@ const useStyles = schemeStyles((colors) =>
             position: "absolute",
             top: 2,
             right: 2,
-            minWidth: 17,
-            paddingHorizontal: 4,
             textAlign: "center",
             borderTopRightRadius: RADIUS - 2,
             borderBottomLeftRadius: 8,

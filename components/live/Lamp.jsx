@@ -12,7 +12,7 @@ const DIGIT_WIDTH = 0.82;
 
 const Face = memo(function Face({ places, name, icon, tone, width, height }) {
     const nameSize = Math.min(height * 0.22, width * 0.13, 22);
-    const size = Math.min(height * 0.53, (width - 12) / (places * DIGIT_WIDTH));
+    const size = Math.min(height * 0.53, height - 26, (width - 12) / (places * DIGIT_WIDTH));
     return (
         <>
             <LitDigits places={places} size={size} tone={tone} />

@@ -12,9 +12,16 @@ import { useComparison } from "@/stores/hooks";
 
 import useGameAfterPaint from "./useGameAfterPaint";
 
+const WIDE = { size: 17, maxScale: 1.05, numberOfLines: 1 };
 const ROOMY = { size: 14, maxScale: 1.2, numberOfLines: 1 };
 const CRAMPED = { size: 12, maxScale: 1, numberOfLines: 2 };
-const ROOMY_WIDTH = 190;
+const WIDE_FROM = 480;
+const ROOMY_FROM = 190;
+
+function lineFor(width, textScale) {
+    if (width >= WIDE_FROM) return WIDE;
+    return width >= ROOMY_FROM * Math.min(textScale, ROOMY.maxScale) ? ROOMY : CRAMPED;
+}
 
 function HowLongAgo({ line }) {
     const play = useGameAfterPaint((state) => lastPlayed(state.game.plays));
@@ -56,7 +63,7 @@ function Remark({ side, line }) {
 export default function LastPlay({ gameId, side }) {
     const navigation = useNavigation();
     const compared = useComparison((state) => state.progress !== null);
-    const roomyWidth = ROOMY_WIDTH * Math.min(useLook().textScale, ROOMY.maxScale);
+    const { textScale } = useLook();
     const [line, setLine] = useState(ROOMY);
     const Lines = compared ? Tappable : View;
     const opensReview = compared && {
@@ -67,9 +74,7 @@ export default function LastPlay({ gameId, side }) {
         <Lines
             {...opensReview}
             testID="last-play"
-            onLayout={({ nativeEvent }) =>
-                setLine(nativeEvent.layout.width < roomyWidth ? CRAMPED : ROOMY)
-            }
+            onLayout={({ nativeEvent }) => setLine(lineFor(nativeEvent.layout.width, textScale))}
             style={styles.lines}
         >
             <HowLongAgo line={line} />

@@ -6,33 +6,53 @@ import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { schemeStyles } from "@/components/base/theme";
 
+import { useLiveShape } from "./liveShape";
 import useNeedsEntry from "./useNeedsEntry";
 
 const NARROW_PHONE = 360;
+const SIZES = {
+    narrow: { jersey: 22, name: 13, needs: 13 },
+    usual: { jersey: 22, name: 13, needs: 15 },
+    roomy: { jersey: 30, name: 17, needs: 19 },
+};
 
 /** One of the three neediest players, in the closed drawer. */
 export default function NeedsChip({ side, player, disabled }) {
     const styles = useStyles();
     const { onField, needs, tappable } = useNeedsEntry(side, player);
     const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+    const { roomy } = useLiveShape();
+    const sizes = roomy ? SIZES.roomy : SIZES[isNarrow ? "narrow" : "usual"];
     const tone = onField ? "onPrimaryContainer" : "onSurface";
     return (
         <Tappable
             {...tappable}
             disabled={disabled}
-            style={[styles.chip, onField && styles.onField]}
+            style={[styles.chip, roomy && styles.oneLine, onField && styles.onField]}
         >
-            <View style={styles.who}>
-                <Label kind="jersey" size={22} maxScale={1} tone={onField ? tone : "jersey"}>
+            <View style={[styles.who, roomy ? layout.shrink : styles.firstLine]}>
+                <Label
+                    kind="jersey"
+                    size={sizes.jersey}
+                    maxScale={1}
+                    tone={onField ? tone : "jersey"}
+                >
                     {player.jersey}
                 </Label>
-                <Label size={13} maxScale={1.1} tone={tone} numberOfLines={1} style={layout.shrink}>
+                <Label
+                    size={sizes.name}
+                    maxScale={1.1}
+                    tone={tone}
+                    numberOfLines={1}
+                    style={layout.shrink}
+                >
                     {player.firstName}
                 </Label>
             </View>
             <Label
                 kind="title"
-                size={isNarrow ? 13 : 15}
+                size={sizes.needs}
+                style={styles.needs}
                 maxScale={1}
                 tone={tone}
                 numberOfLines={1}
@@ -56,12 +76,14 @@ const useStyles = schemeStyles((colors) =>
             backgroundColor: colors.tile,
         },
         onField: { borderColor: colors.onFieldOutline, backgroundColor: colors.primaryContainer },
-        who: {
+        oneLine: {
             flexDirection: "row",
-            alignItems: "center",
-            gap: 3,
-            maxWidth: "100%",
-            marginBottom: -2,
+            justifyContent: "space-between",
+            gap: 6,
+            paddingHorizontal: 12,
         },
+        who: { flexDirection: "row", alignItems: "center", gap: 4, maxWidth: "100%" },
+        needs: { flexShrink: 0 },
+        firstLine: { marginBottom: -2 },
     }),
 );

@@ -25,7 +25,7 @@ export function useLiveShape() {
             form: "sideways",
             gap: 4,
             boardHeight: 58,
-            columnWidth: Math.min(264, width * 0.4),
+            columnWidth: Math.min(260, width * 0.4),
         };
     }
     return {

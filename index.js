@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import Root from "@/app/Root";
+import { keepListsFilling } from "@/device/lists";
 
+keepListsFilling();
 registerRootComponent(Root);

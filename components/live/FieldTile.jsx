@@ -21,7 +21,7 @@ function WhileOnField({ player, side, children }) {
 
 function NeedsBadge({ needs, size }) {
     const styles = useStyles();
-    const width = size + (needs > 9 ? 8 : 2);
+    const width = size + (needs > 9 ? 5 : 2);
     return (
         <Label
             kind="strong"

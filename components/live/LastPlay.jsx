@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Label from "@/components/base/Label";
 import Tappable from "@/components/base/Tappable";
 import { useLook } from "@/components/base/theme";
-import { lastPlayLine, snappedTwice } from "@/rules/game/liveWording";
+import { lastPlayLine, mayBeDoubleTap } from "@/rules/game/liveWording";
 import { lastPlayed } from "@/rules/game/order";
 import { counted } from "@/rules/wording";
 import { useComparison } from "@/stores/hooks";
@@ -38,16 +38,15 @@ function HowLongAgo({ line }) {
 }
 
 function fieldNote({ game, field }, side) {
-    const { length } = field[side];
-    const fullSide = game.rosters[side].playersPerSide;
-    if (length > 0 && length < fullSide) return `${length} of ${fullSide} on field`;
     const play = lastPlayed(game.plays);
     if (play) return `${counted(play.marks[side].length, "player")} on that play`;
-    return length > 0 ? "Tap SNAP on each play" : "Tap who is on the field";
+    return field[side].length > 0 ? "Tap SNAP on each play" : "Tap who is on the field";
 }
 
 function Remark({ side, line }) {
-    const twice = useGameAfterPaint(({ game }) => snappedTwice(game.plays) && game.plays.length);
+    const twice = useGameAfterPaint(
+        ({ game: { plays } }) => mayBeDoubleTap(plays, plays.at(-1)) && plays.length,
+    );
     const note = useGameAfterPaint((state) => fieldNote(state, side));
     const progress = useComparison((state) => state.progress);
     if (twice)

@@ -41,7 +41,7 @@ export default function StatusRow({ gameId, side }) {
     return (
         <View testID="status-row" style={styles.row}>
             <MostUrgent gameId={gameId} side={side} />
-            <StatusChips gameId={gameId} />
+            <StatusChips gameId={gameId} side={side} />
         </View>
     );
 }

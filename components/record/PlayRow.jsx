@@ -3,7 +3,7 @@ import { View } from "react-native";
 import layout from "@/assets/styles/layout";
 import Icon from "@/components/base/Icon";
 import Label from "@/components/base/Label";
-import { tooManyOnField } from "@/rules/game/liveWording";
+import { mayBeDoubleTap, tooManyOnField } from "@/rules/game/liveWording";
 import { describePlay } from "@/rules/report/plays";
 import { isCorrected } from "@/rules/report/trail";
 
@@ -36,6 +36,11 @@ export default function PlayRow({ game, play, onPress, testID = `play-${play.num
                     {line}
                 </Label>
             ))}
+            {game.state === "live" && mayBeDoubleTap(game.plays, play) && (
+                <Label kind="strong" size={14} tone="error">
+                    Tapped twice?
+                </Label>
+            )}
             <View style={layout.row}>
                 <Label kind="small" tone="onSurfaceVariant" style={layout.fill}>
                     {[...facts, recall && `Recalled at ${recall.time}`].filter(Boolean).join(" · ")}

@@ -20,11 +20,17 @@ export function lastPlayLine(play, now) {
     return `Last: #${play.number} · ${age}`;
 }
 
-/** Whether the newest play followed the one before too closely to be a play of its own. */
-export function snappedTwice(plays) {
-    const pair = plays.slice(-2);
-    const bothSnaps = pair.every((play) => isCounted(play) && !wasAdded(play));
-    return pair.length === 2 && bothSnaps && pair[1].at - pair[0].at <= DOUBLE_SNAP_MS;
+/** Whether a snap came so soon after another, or after "Remove play", that it may be a slip. */
+export function mayBeDoubleTap(plays, play) {
+    const isSnap = (one) => Boolean(one) && isCounted(one) && !wasAdded(one);
+    if (!isSnap(play)) return false;
+    const justAfter = (time) =>
+        time !== null && time <= play.at && play.at - time <= DOUBLE_SNAP_MS;
+    const previous = plays[play.number - 2];
+    return (
+        (isSnap(previous) && justAfter(previous.at)) ||
+        plays.some(({ recalledAt }) => justAfter(recalledAt))
+    );
 }
 
 /** The warning for more players than a side has, or null. */
@@ -34,6 +40,28 @@ export function tooManyOnField(rosters, field) {
     const lead = over[0] === "theirs" ? "Theirs: " : "";
     return `${lead}${over.map((side) => field[side].length).join(" + ")} on field`;
 }
+
+/** The quiet note for a side that is marked but not full, or null. */
+export const tooFewOnField = ({ playersPerSide }, { length }) =>
+    length > 0 && length < playersPerSide ? `${length} of ${playersPerSide} on` : null;
+
+export const jerseyList = ({ rosters }, side, ids) =>
+    jerseysOf(rosters[side].players, ids)
+        .map((jersey) => `#${jersey}`)
+        .join(", ");
+
+/** What turns one set of marks into another: "Eagles: add #18 and take off #00." */
+export const swapsBetween = (game, from, to) =>
+    Object.keys(to)
+        .flatMap((side) => {
+            function step(verb, these, those) {
+                const ids = these[side].filter((id) => !those[side].includes(id));
+                return ids.length > 0 ? `${verb} ${jerseyList(game, side, ids)}` : [];
+            }
+            const steps = [step("add", to, from), step("take off", from, to)].flat();
+            return steps.length > 0 ? `${game.rosters[side].name}: ${steps.join(" and ")}.` : [];
+        })
+        .join(" ");
 
 export function undoQuestion({ rosters }, play) {
     const lists = SIDES.filter((side) => play.marks[side].length > 0).map((side) => {

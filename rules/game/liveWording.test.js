@@ -1,4 +1,4 @@
-import { clockSince, lastPlayLine, pairedNotice } from "./liveWording";
+import { clockSince, lastPlayLine, mayBeDoubleTap, pairedNotice } from "./liveWording";
 import { lastPlayed } from "./order";
 
 test.each([
@@ -15,6 +15,17 @@ test.each([
 const SNAP = {};
 const RECALLED = { status: "recalled" };
 
+const playsOf = (kinds) =>
+    kinds.map((kind, index) => ({
+        number: index + 1,
+        status: "counted",
+        addedAfter: null,
+        placedAt: null,
+        recalledAt: null,
+        at: 0,
+        ...kind,
+    }));
+
 test.each([
     ["no counted play", [RECALLED], "No plays yet"],
     ["a recall", [SNAP, SNAP, RECALLED], "Last: #2 · 0:20 ago"],
@@ -28,15 +39,19 @@ test.each([
     ["adding the first play", [{ addedAfter: 0 }], "Last: #1 · added"],
     ["a snap that follows an added play", [SNAP, { addedAfter: 1 }, SNAP], "Last: #3 · 0:20 ago"],
 ])("the last play after %s", (_, kinds, line) => {
-    const plays = kinds.map((kind, index) => ({
-        number: index + 1,
-        status: "counted",
-        addedAfter: null,
-        placedAt: null,
-        at: 0,
-        ...kind,
-    }));
-    expect(lastPlayLine(lastPlayed(plays), 20_000)).toBe(line);
+    expect(lastPlayLine(lastPlayed(playsOf(kinds)), 20_000)).toBe(line);
+});
+
+test.each([
+    ["a lone snap", [SNAP], false],
+    ["two seconds after a snap", [SNAP, { at: 2000 }], true],
+    ["later than that", [SNAP, { at: 2001 }], false],
+    ["just after Remove play", [{ ...RECALLED, recalledAt: 9000 }, { at: 9500 }], true],
+    ["whose twin was recalled", [{ ...RECALLED, recalledAt: 9000 }, { at: 500 }], false],
+    ["added, not snapped", [SNAP, { at: 500, addedAfter: 1 }], false],
+])("whether a play is a double tap: %s", (_, kinds, expected) => {
+    const plays = playsOf(kinds);
+    expect(mayBeDoubleTap(plays, plays.at(-1))).toBe(expected);
 });
 
 test.each([

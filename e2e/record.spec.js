@@ -164,7 +164,8 @@ test("a paired game corrects and sums up both rosters", async ({ page }) => {
     await button(page, "Play log").click();
     await choose(page, 2, "Correct players");
     await jersey(page, "Eagles", "Bo").click();
-    await finishSheet(page, "Save correction");
+    await button(page, "Save correction").click();
+    await finishSheet(page, "Leave it");
     await expect(page.getByTestId("play-2")).toContainText(/Hawks: 00, 2.*Eagles: 2/);
 
     await button(page, "Back").click();

@@ -77,7 +77,7 @@ test.describe("with two phones", () => {
         await banner(host).click();
         await expect(host.getByTestId("record-ours").getByLabel(/^Eagles: 10/)).toBeVisible();
         await expect(host.getByLabel(/^Eagles: 11. Only here: 21/)).toBeVisible();
-        await expect(host.getByLabel("#21 Kai L.: you 2, short; they 3, short")).toBeVisible();
+        await expect(host.getByLabel("#21 Kai L.: you 2, needs 6; they 3, needs 5")).toBeVisible();
         await button(host, "Correct my play").click();
         await expect(host.getByRole("dialog")).toContainText("Eagles: add #21.");
         await confirmWith(host, "Correct it");
@@ -137,7 +137,8 @@ test.describe("settling in Review", () => {
         await banner(page).click();
         await button(page, "Pick players").click();
         await page.getByRole("dialog").getByRole("checkbox", { name: /^21 / }).first().click();
-        await confirmWith(page, "Save correction");
+        await button(page, "Save correction").click();
+        await confirmWith(page, "Change the field");
         await expect(page.getByText("Nothing to settle")).toBeVisible();
         await button(page, "Done").click();
         await expect(page.getByTestId("snap")).toBeVisible();

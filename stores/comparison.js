@@ -140,12 +140,19 @@ export function createComparisonStore(dependencies) {
         return {
             ...NOTHING,
 
-            /** Changes this phone's record to match the other's on one difference. */
-            settle: (key) =>
+            /** Changes this phone's record to match the other's on these differences. */
+            settle: (keys) =>
                 inTurn(async () => {
-                    const [difference] = await stillStanding([key]);
-                    const { action, details } = remedyFor(difference, gameStore.getState().game);
-                    await gameStore.getState()[action](details);
+                    const found = await stillStanding(keys);
+                    if (found.length < keys.length)
+                        throw new Refusal("Some of those have changed. Nothing was settled.");
+                    for (const difference of found) {
+                        const { action, details } = remedyFor(
+                            difference,
+                            gameStore.getState().game,
+                        );
+                        await gameStore.getState()[action](details);
+                    }
                     if (gameStore.getState().unsaved) throw new Refusal("That is not saved yet.");
                     refresh();
                 }),

@@ -98,6 +98,10 @@ describe("what both phones show", () => {
         await clock.advance(A_MOMENT);
         expect(banners()).toEqual([null, null]);
         expect(progress()).toEqual(twice("Waiting for #2"));
+
+        await host.snap();
+        await clock.advance(A_MOMENT);
+        expect(progress()).toEqual(["You are 2 plays ahead", "They are 2 plays ahead"]);
     });
 
     test("a game that ends inside the wait says which play was not matched", async () => {
@@ -314,7 +318,7 @@ describe("settling", () => {
             await begin();
             await runSlips(phones, [null, slip, null, null]);
             const theirs = guest.game().game;
-            await comparison(host).settle(firstKey(host));
+            await comparison(host).settle([firstKey(host)]);
             await clock.advance(A_MOMENT);
 
             expect(banners()).toEqual([null, null]);
@@ -331,8 +335,8 @@ describe("settling", () => {
     test("an added play takes the next number, and the next difference takes its place", async () => {
         await begin();
         await runSlips(phones, ["missed", "missed", null, null, "ourShort"]);
-        await comparison(host).settle(comparison(host).differences[1].key);
-        await comparison(host).settle(firstKey(host));
+        await comparison(host).settle([comparison(host).differences[1].key]);
+        await comparison(host).settle([firstKey(host)]);
         await clock.advance(A_MOMENT);
         expect(host.game().game.plays.slice(3)).toMatchObject([
             { number: 4, addedAfter: 0 },
@@ -348,7 +352,7 @@ describe("settling", () => {
         await begin();
         await runSlips(phones, [null, "missed", null]);
         const key = firstKey(host);
-        const outcomes = await Promise.allSettled([1, 2].map(() => comparison(host).settle(key)));
+        const outcomes = await Promise.allSettled([1, 2].map(() => comparison(host).settle([key])));
         expect(outcomes.map(({ status }) => status)).toEqual(["fulfilled", "rejected"]);
         expect(host.game().game.changes).toHaveLength(1);
     });
@@ -357,9 +361,19 @@ describe("settling", () => {
         await begin();
         await runSlips(phones, [null, "missed", null]);
         const key = firstKey(host);
-        await comparison(guest).settle(firstKey(guest));
+        await comparison(guest).settle([firstKey(guest)]);
         await clock.advance(A_MOMENT);
-        await expect(comparison(host).settle(key)).rejects.toThrow("That difference has gone");
+        await expect(comparison(host).settle([key])).rejects.toThrow("That difference has gone");
+        expect(host.game().game.changes).toEqual([]);
+    });
+
+    test("of several is refused whole if one of them has changed", async () => {
+        await begin();
+        await runSlips(phones, ["ourShort", "ourShort"]);
+        const keys = comparison(host).differences.map(({ key }) => key);
+        await comparison(guest).settle([firstKey(guest)]);
+        await clock.advance(A_MOMENT);
+        await expect(comparison(host).settle(keys)).rejects.toThrow("Nothing was settled");
         expect(host.game().game.changes).toEqual([]);
     });
 
@@ -367,7 +381,7 @@ describe("settling", () => {
         await begin();
         await runSlips(phones, ["ourShort"]);
         await endBoth();
-        await expect(comparison(host).settle(firstKey(host))).rejects.toThrow("Reopen it");
+        await expect(comparison(host).settle([firstKey(host)])).rejects.toThrow("Reopen it");
     });
 
     test("keeping my count clears only my banner, for good, and is in the record", async () => {
@@ -385,7 +399,7 @@ describe("settling", () => {
             notes: [keptNote],
         });
 
-        await comparison(guest).settle(firstKey(guest));
+        await comparison(guest).settle([firstKey(guest)]);
         await clock.advance(A_MOMENT);
         expect(comparison(host).verdict).toEqual({
             line: "The counts agreed on all 4 plays.",
@@ -436,7 +450,7 @@ test("the verdict is frozen at lock", async () => {
     expect(verdict.line).toBe("The counts differed on play #2.");
 
     await guest.game().reopen();
-    await comparison(guest).settle(firstKey(guest));
+    await comparison(guest).settle([firstKey(guest)]);
     await host.restart();
     await clock.advance(THE_WAIT);
     expect(comparison(host)).toMatchObject({ verdict, banner: null });

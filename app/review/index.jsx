@@ -9,6 +9,7 @@ import UnsavedTap from "@/components/live/UnsavedTap";
 import NothingToSettle from "@/components/review/NothingToSettle";
 import OtherDifferences from "@/components/review/OtherDifferences";
 import RecordNotes from "@/components/review/RecordNotes";
+import SettleAlike from "@/components/review/SettleAlike";
 import SettleButtons from "@/components/review/SettleButtons";
 import SideBySide from "@/components/review/SideBySide";
 import TwoTotals from "@/components/review/TwoTotals";
@@ -55,7 +56,13 @@ function Review() {
                 </>
             }
         >
-            {shown ? <SideBySide difference={shown} /> : <NothingToSettle locked={locked} />}
+            {shown ? (
+                <SideBySide difference={shown}>
+                    <SettleAlike difference={shown} among={unsettled} onSettled={onSettled} />
+                </SideBySide>
+            ) : (
+                <NothingToSettle locked={locked} />
+            )}
             {locked && <Note icon="lock-outline">This game is locked and can’t be changed.</Note>}
             {theirEnd && !locked ? <Note icon="flag-checkered">{theirEnd}</Note> : null}
             {disconnected && !locked && (

@@ -50,6 +50,39 @@ test.each([
     await backOnLive(playsRun);
 });
 
+test.each([
+    ["Correct all 3 plays like this", "Correct them", "swapped"],
+    ["Add all 3 plays I missed here", "Add them", "missed"],
+])("%s", async (way, verb, slip) => {
+    await openReview([null, slip, slip, slip, null]);
+    await pressButton(way);
+    expect(screen.getByText(/plays #2–#4/)).toBeOnTheScreen();
+    await pressButton(verb);
+    await backOnLive(5);
+});
+
+test("unlike differences are not settled together", async () => {
+    await openReview(["ourShort", "missed", null, "missed", null, "swapped"]);
+    expect(screen.queryByRole("button", { name: /^Correct all/ })).toBeNull();
+    await pressButton(/^Their play #2/);
+    await screen.findByRole("button", { name: "Add the play I missed" });
+    expect(screen.queryByRole("button", { name: /^Add all/ })).toBeNull();
+});
+
+test.each([
+    ["Change the field", 11],
+    ["Leave it", 10],
+])("correcting the last play asks about the field: %s", async (answer, onField) => {
+    await openReview([null, "ourShort"]);
+    await pressButton("Correct my play");
+    await pressButton("Correct it");
+    await screen.findByText("For the next play. Hawks: add #21.");
+    await pressButton(answer);
+    await backOnLive(2);
+    expect(screen.getByTestId("on-field")).toHaveAccessibleName(`On field: ${onField}`);
+    expect(screen.queryAllByText("10 of 11 on")).toHaveLength(11 - onField);
+});
+
 test("Cancel changes nothing", async () => {
     await openReview([null, "extra", null]);
     await pressButton("Recall my play");

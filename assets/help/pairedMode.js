@@ -39,6 +39,7 @@ export default [
         ],
         notes: [
             "A fix changes only your own phone. Both banners clear once the counts agree.",
+            "Missed a substitution, or looked away for a drive? Review offers to fix all of those plays at once.",
             "If you cannot agree, tap **Keep my count**. Your banner clears, and the summary still says that the counts differed.",
         ],
     },

@@ -3,17 +3,25 @@ import { useGame } from "@/stores/hooks";
 
 import CorrectionSheet from "./CorrectionSheet";
 import MarksField from "./MarksField";
+import useFieldOffer from "./useFieldOffer";
 
 /** Changes who was in a counted play. The play keeps its number. */
 export default function CorrectPlaySheet({ number, onClose }) {
-    const marks = useGame((state) => playNumbered(state.latest, number).marks);
+    const game = useGame((state) => state.latest);
     const correct = useGame((state) => state.correct);
+    const offerField = useFieldOffer();
+
+    async function save(details) {
+        await correct({ ...details, number });
+        offerField(game);
+    }
+
     return (
         <CorrectionSheet
             title={`Who was in play #${number}?`}
             saveLabel="Save correction"
-            values={{ marks }}
-            onSave={(details) => correct({ ...details, number })}
+            values={{ marks: playNumbered(game, number).marks }}
+            onSave={save}
             onClose={onClose}
         >
             {({ control }) => <MarksField control={control} />}

@@ -3,35 +3,26 @@ import { StyleSheet, View } from "react-native";
 import { GAP } from "@/assets/styles/measures";
 import Button from "@/components/base/Button";
 import Label from "@/components/base/Label";
-import { useAttempt, useDialogs, useNotify } from "@/components/dialogs/hooks";
+import { useDialogs } from "@/components/dialogs/hooks";
 import CorrectPlaySheet from "@/components/record/CorrectPlaySheet";
 import useReopen from "@/components/record/useReopen";
 import { remedyFor } from "@/rules/comparison/settling";
-import { useComparison, useGame } from "@/stores/hooks";
+import { useGame } from "@/stores/hooks";
 
 import useKeepCount from "./useKeepCount";
+import useSettle from "./useSettle";
 
 const MAX_SCALE = 1.3;
 
 /** The ways to settle one difference. Each changes only this phone, and asks first. */
 export default function SettleButtons({ difference, onSettled }) {
     const game = useGame((state) => state.game);
-    const settle = useComparison((state) => state.settle);
-    const { confirm, openSheet } = useDialogs();
-    const attempt = useAttempt();
-    const notify = useNotify();
+    const { openSheet } = useDialogs();
+    const settle = useSettle(onSettled);
     const keepCount = useKeepCount(onSettled);
     const askToReopen = useReopen();
     const remedy = remedyFor(difference, game);
     const live = game.state === "live";
-
-    async function applyRemedy() {
-        const { question: title, effect: message, verb: confirmLabel } = remedy;
-        if (!(await confirm({ title, message, confirmLabel }))) return;
-        if (!(await attempt(settle(difference.key)))) return;
-        notify(remedy.done);
-        onSettled([difference.key]);
-    }
 
     return (
         <>
@@ -44,7 +35,7 @@ export default function SettleButtons({ difference, onSettled }) {
                 kind="go"
                 label={live ? remedy.label : "Reopen"}
                 maxScale={MAX_SCALE}
-                onPress={live ? applyRemedy : askToReopen}
+                onPress={live ? () => settle([difference], remedy) : askToReopen}
             />
             <View style={styles.others}>
                 {live && difference.kind === "marks" && (

@@ -10,8 +10,8 @@ import { useGame } from "@/stores/hooks";
 import PlayRecord from "./PlayRecord";
 import STANDINGS from "./standings";
 
-/** One difference: what it is, and each phone's record of the play. */
-export default function SideBySide({ difference }) {
+/** One difference: what it is, any `children`, and each phone's record of the play. */
+export default function SideBySide({ difference, children }) {
     const game = useGame((state) => state.game);
     const { icon, tone, label } = STANDINGS[difference.standing];
     return (
@@ -28,6 +28,7 @@ export default function SideBySide({ difference }) {
                 </Label>
                 <Label>{detailOf(difference, game)}</Label>
             </View>
+            {children}
             <View style={styles.columns}>
                 {SIDES.map((phone) => (
                     <PlayRecord key={phone} phone={phone} difference={difference} />

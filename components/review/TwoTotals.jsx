@@ -12,17 +12,18 @@ import { totalsByTeam } from "@/rules/comparison/totals";
 import { fullName, numberAndName } from "@/rules/players";
 import { useComparison, useGame } from "@/stores/hooks";
 
-const spokenTotal = ({ plays, short }) => (short ? `${plays}, short` : plays);
+const spokenTotal = ({ plays, needs }) => (needs > 0 ? `${plays}, needs ${needs}` : plays);
 
-function Total({ total: { plays, short } }) {
+function Total({ total: { plays, needs } }) {
+    const short = needs > 0;
     return (
         <View style={styles.total}>
             <Label kind="jersey" size={22} maxScale={1.3} tone={short ? "error" : "onSurface"}>
                 {plays}
             </Label>
             {short && (
-                <Label size={12} maxScale={1.2} tone="error">
-                    short
+                <Label size={12} maxScale={1.1} tone="error">
+                    {`needs ${needs}`}
                 </Label>
             )}
         </View>
@@ -102,7 +103,7 @@ export default function TwoTotals() {
     );
 }
 
-const COLUMN = 48;
+const COLUMN = 56;
 
 const styles = StyleSheet.create({
     team: { gap: 0, paddingVertical: 6 },

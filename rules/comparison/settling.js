@@ -1,20 +1,15 @@
+import { swapsBetween } from "../game/liveWording";
 import { nextPlayNumber } from "../game/plays";
 import { TO_MATCH } from "./timeline";
-import { jerseyList } from "./wording";
+import { playRanges } from "./wording";
 
 function correction({ ours, theirs, teams }, game) {
-    const steps = teams.map(({ side, onlyOurs, onlyTheirs }) => {
-        const step = (verb, ids) =>
-            ids.length > 0 ? `${verb} ${jerseyList(game, side, ids)}` : [];
-        const both = [step("add", onlyTheirs), step("take off", onlyOurs)].flat();
-        return `${game.rosters[side].name}: ${both.join(" and ")}.`;
-    });
     const marks = Object.fromEntries(teams.map(({ side }) => [side, theirs.marks[side]]));
     return {
         label: "Correct my play",
         verb: "Correct it",
         question: `Correct your play #${ours.number} to match theirs?`,
-        effect: steps.join(" "),
+        effect: swapsBetween(game, ours.marks, marks),
         done: `Play #${ours.number} corrected.`,
         action: "correct",
         details: { number: ours.number, marks, reason: TO_MATCH },
@@ -63,4 +58,34 @@ export function remedyFor(difference, game) {
     if (difference.kind === "marks") return correction(difference, game);
     if (difference.countedBy === "ours") return recall(difference);
     return difference.ours ? recount(difference) : addition(difference, game);
+}
+
+function corrections(alike, game) {
+    const plays = playRanges(alike.map(({ ours }) => ours.number));
+    return {
+        label: `Correct all ${alike.length} plays like this`,
+        verb: "Correct them",
+        question: `Correct your ${plays} to match theirs?`,
+        effect: correction(alike[0], game).effect,
+        done: `${alike.length} plays corrected.`,
+    };
+}
+
+const additions = (alike) => ({
+    label: `Add all ${alike.length} plays I missed here`,
+    verb: "Add them",
+    question: `Add their ${playRanges(alike.map(({ theirs }) => theirs.number))} to your count?`,
+    effect: "Each takes your next number, with the players they marked, and keeps its place.",
+    done: `${alike.length} plays added.`,
+});
+
+// A missed substitution differs by the same players on each play, and a break leaves one gap.
+const slipBehind = ({ kind, teams, ours, after, key }) =>
+    kind === "marks" ? JSON.stringify(teams) : ours ? key : `gap after ${after}`;
+
+/** The differences that are `alike` to this one, with the words to settle them together, or null. */
+export function remedyForAlike(difference, differences, game) {
+    const alike = differences.filter((other) => slipBehind(other) === slipBehind(difference));
+    if (alike.length < 2) return null;
+    return { alike, ...(difference.kind === "marks" ? corrections : additions)(alike, game) };
 }

@@ -5,7 +5,7 @@ import { playsNeeded, playsOf } from "../game/tally";
 export const isShortOn = (tally, side, roster, player) =>
     playsNeeded(player, roster.minPlays, tally.counts[side]) > 0;
 
-/** For each team, every player's total on each phone, as `{ plays, short }`. */
+/** For each team, every player's total on each phone, as `{ plays, needs }`. */
 export const totalsByTeam = (rosters, tallies) =>
     SIDES.map((side) => ({
         side,
@@ -13,7 +13,7 @@ export const totalsByTeam = (rosters, tallies) =>
         rows: rosters[side].players.map((player) => {
             const [ours, theirs] = SIDES.map((phone) => ({
                 plays: playsOf(tallies[phone].counts[side], player.id),
-                short: isShortOn(tallies[phone], side, rosters[side], player),
+                needs: playsNeeded(player, rosters[side].minPlays, tallies[phone].counts[side]),
             }));
             return { player, ours, theirs, differs: ours.plays !== theirs.plays };
         }),

@@ -1,7 +1,7 @@
 import { SIDES } from "../game/setup";
 import { counted, timeOfDay } from "../wording";
 import { checkedThrough, withStanding } from "./standing";
-import { detailOf, ON_PAPER, playName, playTitle } from "./wording";
+import { detailOf, ON_PAPER, playName, playRanges, playTitle } from "./wording";
 
 // More would not fit one line, and the notes name them all.
 const MOST_NAMED = 8;
@@ -10,17 +10,6 @@ export const NEVER_PAIRED = {
     line: "The other phone never joined, so the counts were not checked.",
     notes: [],
 };
-
-/** [1, 2, 3, 7] as "plays #1–#3, #7". */
-function playRanges(numbers) {
-    const ranges = [];
-    for (const number of [...numbers].sort((a, b) => a - b)) {
-        if (ranges.at(-1)?.to === number - 1) ranges.at(-1).to = number;
-        else ranges.push({ from: number, to: number });
-    }
-    const names = ranges.map(({ from, to }) => (from === to ? `#${from}` : `#${from}–#${to}`));
-    return `${numbers.length === 1 ? "play" : "plays"} ${names.join(", ")}`;
-}
 
 /** A difference in words that stand on their own. */
 export const noteOn = (difference, game) =>
@@ -59,14 +48,14 @@ function differedOn(differences, game) {
 function lineOf(comparison, { game, differing, isCurrent, hasGaps }) {
     const through = checkedThrough(comparison);
     const isPartial = !isCurrent || withStanding(comparison.differences, "waiting").length > 0;
-    const reach = through > 0 ? `checked only through #${through}` : "not checked";
     if (differing.length > 0) {
-        const rest = isPartial && through > 0 ? ` They were ${reach}.` : "";
+        const rest = isPartial && through > 0 ? ` The check reached only #${through}.` : "";
         return differedOn(differing, game) + rest;
     }
 
     const { length } = comparison.pairs;
     if (length === 0) return "No play was counted on both phones, so the counts were not checked.";
+    const reach = through > 0 ? `checked only through #${through}` : "not checked";
     if (isPartial) return `The counts were ${reach}.`;
     if (hasGaps)
         return `The counts agreed wherever both phones counted, on ${counted(length, "play")}.`;

@@ -1,4 +1,4 @@
-import { jerseysOf } from "../players";
+import { jerseyList } from "../game/liveWording";
 import { headCountDiffers, otherSide } from "./compare";
 
 /** Screens speak to the user. The summary and the PDF are read by others too. */
@@ -17,10 +17,16 @@ export function playName({ ours, theirs }, game) {
 
 export const playTitle = (difference, game) => capitalised(playName(difference, game));
 
-export const jerseyList = (game, side, ids) =>
-    jerseysOf(game.rosters[side].players, ids)
-        .map((jersey) => `#${jersey}`)
-        .join(", ");
+/** [1, 2, 3, 7] as "plays #1–#3, #7". */
+export function playRanges(numbers) {
+    const ranges = [];
+    for (const number of [...numbers].sort((a, b) => a - b)) {
+        if (ranges.at(-1)?.to === number - 1) ranges.at(-1).to = number;
+        else ranges.push({ from: number, to: number });
+    }
+    const names = ranges.map(({ from, to }) => (from === to ? `#${from}` : `#${from}–#${to}`));
+    return `${numbers.length === 1 ? "play" : "plays"} ${names.join(", ")}`;
+}
 
 /** How one team differs: its `counts` or players on each phone, and any `jerseys` that add to that. */
 export function teamFacts(team, { ours, theirs }, game, who = ON_SCREEN) {

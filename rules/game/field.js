@@ -1,6 +1,7 @@
 import { checkInput, lineupNameInput } from "../inputs";
 import { requireFreeName } from "../lineups";
 import { isAvailable } from "../players";
+import { lastPlayed } from "./order";
 import { SIDES } from "./setup";
 import { requireState } from "./states";
 
@@ -36,6 +37,17 @@ export function togglePlayer(game, { side, playerId }) {
     const onField = game.field[side];
     if (!onField.includes(playerId)) return putOnField(game, { side, playerIds: [playerId] });
     return setField(game, { marks: { [side]: onField.filter((id) => id !== playerId) } });
+}
+
+/** The field with a correction of the last play carried into it, or null if that changes nothing. */
+export function fieldAsCorrected(before, after) {
+    const last = lastPlayed(before.plays);
+    if (!last) return null;
+    const corrected = after.plays[last.number - 1].marks;
+    const untouched = SIDES.filter((side) => sameIds(after.field[side], last.marks[side]));
+    const marks = Object.fromEntries(untouched.map((side) => [side, corrected[side]]));
+    const { field } = setField(after, { marks });
+    return field === after.field ? null : field;
 }
 
 /** The players whom `setField` would skip. */

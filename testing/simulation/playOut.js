@@ -87,7 +87,7 @@ export async function playOut(script) {
     // A play that is counted again may then need its players corrected: two steps at most.
     for (let left = 2 * synced[settler].differences.length; left > 0; left -= 1) {
         const [first] = comparison(settler).differences;
-        if (first) await comparison(settler).settle(first.key);
+        if (first) await comparison(settler).settle([first.key]);
     }
     await quietDown();
     const unsettled = PHONES.flatMap((name) => comparison(name).differences).length;
